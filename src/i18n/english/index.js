@@ -1,0 +1,3 @@
+import speech from './speech.js';
+
+export default { speech };

@@ -1,0 +1,5 @@
+export default {
+  fast: 'Too fast',
+  slow: 'Too slow',
+  on_target: 'Back on target',
+};

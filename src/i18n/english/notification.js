@@ -1,0 +1,4 @@
+export const notification = {
+  title: 'Run in progress',
+  body: 'Hushpace is tracking your pace. Tap to open your run.',
+};

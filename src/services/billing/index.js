@@ -1,0 +1,5 @@
+import { unavailableBilling } from './unavailableBilling.js';
+
+export function createDeviceBilling() {
+  return unavailableBilling;
+}

@@ -1,5 +1,15 @@
 export default {
   fast: 'Too fast',
   slow: 'Too slow',
-  on_target: 'Back on target',
+  onTarget: 'Back on target',
+  paused: 'Paused',
+  resumed: 'Resumed',
+  signalLost: 'GPS signal lost',
+  signalRestored: 'GPS is back',
+  split: 'Kilometre {{index}}, {{duration}}',
+  minutesAndSeconds: '{{minutes}} {{seconds}}',
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  seconds_one: '{{count}} second',
+  seconds_other: '{{count}} seconds',
 };

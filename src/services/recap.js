@@ -20,7 +20,7 @@ export function createRecapClient({ baseUrl }) {
     async requestRecap(request) {
       if (!baseUrl) throw new Error('The recap baseUrl is not set in the build configuration');
 
-      // Aborting is not enough: Expo's response.json() never settles once its request is cancelled.
+      // Aborting is not enough: on Android, Expo's response.json() never settles after an abort.
       const abortController = new AbortController();
       let timerId;
       const timeout = new Promise((_resolve, reject) => {

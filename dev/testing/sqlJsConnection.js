@@ -48,3 +48,16 @@ export async function openSqlJsConnection() {
   };
   return connection;
 }
+
+/** Returns the number of rows in every table, keyed by table name. */
+export async function countRowsByTable(connection) {
+  const tables = await connection.getAllAsync(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  );
+  const rowCounts = {};
+  for (const { name } of tables) {
+    const row = await connection.getFirstAsync(`SELECT count(*) AS rowCount FROM ${name}`);
+    rowCounts[name] = row.rowCount;
+  }
+  return rowCounts;
+}

@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-import { AppState } from 'react-native';
 
 import { normalizeProducts, PRODUCT_IDS } from './products.js';
 import { findPurchaseResult, hasState, resolveEntitlement } from './purchases.js';
@@ -21,6 +20,8 @@ export function createBilling(store) {
     return products;
   }
 
+  // Call this at launch and on each return to the app: no event reports an expiry, and the query
+  // also acknowledges or finishes every outstanding purchase.
   async function getEntitlement() {
     return resolveEntitlement(await queryPurchases());
   }
@@ -51,7 +52,7 @@ export function createBilling(store) {
     return purchaseInFlight;
   }
 
-  /** listener receives the entitlement, or null, after a store update or a return to the app. */
+  /** listener receives the entitlement, or null, after each update from the store. */
   function onEntitlementChange(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);
@@ -66,10 +67,6 @@ export function createBilling(store) {
   }
 
   store.onPurchasesUpdate(publishEntitlement);
-  // No event reports an expiry, and the query also retries a failed acknowledgement.
-  AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') publishEntitlement();
-  });
 
   return { getProducts, getEntitlement, restore, purchase, onEntitlementChange };
 }

@@ -48,7 +48,7 @@ function convertToFix({ timestamp, coords }) {
  */
 function onFixes(handler) {
   TaskManager.defineTask(TASK_NAME, async ({ data }) => {
-    // An iOS location error has no locations. The empty batch lets the recorder detect signal loss.
+    // iOS also runs the task for a location error, without `data.locations`.
     await handler((data?.locations ?? []).map(convertToFix));
   });
 }

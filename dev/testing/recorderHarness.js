@@ -2,9 +2,13 @@ import { setImmediate } from 'node:timers/promises';
 import { createDatabase } from '../../src/database/index.js';
 import { createRecorder } from '../../src/recording/index.js';
 import { openSqlJsConnection } from './sqlJsConnection.js';
-import { START_TIME_MS } from './syntheticRun.js';
+import { createFixes, START_TIME_MS } from './syntheticRun.js';
 
 export const GOAL = { distanceKm: 10, targetSeconds: 3000, paceSecPerKm: 300 };
+
+/** One fix per second at GOAL's pace. `options` are those of createFixes. */
+export const createSteadyFixes = (seconds, options) =>
+  createFixes([{ seconds, paceSecPerKm: GOAL.paceSecPerKm }], options);
 
 /** Resolves once every promise chain that does not wait for a timer or I/O has run. */
 export const flushPromises = () => setImmediate();

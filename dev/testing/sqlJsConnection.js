@@ -49,6 +49,12 @@ export async function openSqlJsConnection() {
   return connection;
 }
 
+/** Resolves to the names of the tables that contain at least one row. */
+export async function listNonEmptyTables(connection) {
+  const rowCounts = await countRowsByTable(connection);
+  return Object.keys(rowCounts).filter((table) => rowCounts[table] > 0);
+}
+
 /** Returns the number of rows in every table, keyed by table name. */
 export async function countRowsByTable(connection) {
   const tables = await connection.getAllAsync(

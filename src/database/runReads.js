@@ -13,11 +13,19 @@ export async function getActiveRun(connection) {
   return { run, checkpoint, lastFixTimeMs };
 }
 
-export function listSplits(connection, runId) {
-  return connection.getAllAsync(
-    'SELECT "index", distanceM, seconds, paceSecPerKm FROM splits WHERE runId = ? ORDER BY "index"',
-    [runId],
+/** Reads the splits of all `runIds` in one query. Returns a Map from run id to ordered splits. */
+async function getSplitsByRunId(connection, runIds) {
+  const rows = await connection.getAllAsync(
+    `SELECT * FROM splits WHERE runId IN (SELECT value FROM json_each(?)) ORDER BY runId, "index"`,
+    [JSON.stringify(runIds)],
   );
+  const splitsByRunId = new Map(runIds.map((runId) => [runId, []]));
+  for (const { runId, ...split } of rows) splitsByRunId.get(runId).push(split);
+  return splitsByRunId;
+}
+
+export async function listSplits(connection, runId) {
+  return (await getSplitsByRunId(connection, [runId])).get(runId);
 }
 
 /** Returns up to `limit` runs recorded before `beforeRunId`, newest first, with their splits. */
@@ -30,10 +38,9 @@ export async function listFinishedRuns(connection, { limit, beforeRunId }) {
      ORDER BY sequence DESC LIMIT ?`,
     beforeRunId ? [beforeRunId, limit] : [limit],
   );
-  for (const run of runs) {
-    run.splits = await listSplits(connection, run.id);
-  }
-  return runs;
+  const runIds = runs.map((run) => run.id);
+  const splitsByRunId = await getSplitsByRunId(connection, runIds);
+  return runs.map((run) => ({ ...run, splits: splitsByRunId.get(run.id) }));
 }
 
 export async function countFinishedRuns(connection) {

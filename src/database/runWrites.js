@@ -27,12 +27,17 @@ function upsertRun(connection, run, checkpoint) {
   );
 }
 
-// OR IGNORE: a failed batch is retried whole, so one invalid point would block every later write.
-function insertPoint(connection, runId, point) {
+/**
+ * One statement for any number of points: while writes fail, each retry carries all unsaved ones.
+ * For the same reason it ignores an invalid point, which would otherwise fail every retry.
+ */
+function insertPoints(connection, runId, points) {
   return connection.runAsync(
     `INSERT OR IGNORE INTO trackPoints (runId, t, lat, lon, accuracyM, speedMps, paused)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [runId, point.t, point.lat, point.lon, point.accuracyM, point.speedMps, point.paused],
+     SELECT ?, value ->> 't', value ->> 'lat', value ->> 'lon', value ->> 'accuracyM',
+       value ->> 'speedMps', value ->> 'paused'
+     FROM json_each(?)`,
+    [runId, JSON.stringify(points)],
   );
 }
 
@@ -54,7 +59,7 @@ function insertEvent(connection, runId, event) {
 export function saveRun(connection, { run, checkpoint, points = [], splits = [], events = [] }) {
   return connection.withTransactionAsync(async () => {
     await upsertRun(connection, run, checkpoint);
-    for (const point of points) await insertPoint(connection, run.id, point);
+    await insertPoints(connection, run.id, points);
     for (const split of splits) await insertSplit(connection, run.id, split);
     for (const event of events) await insertEvent(connection, run.id, event);
   });

@@ -44,13 +44,15 @@ export function createPhraseQueue() {
     }
   }
 
-  /** Discards muted splits and returns the first phrase that can be spoken now, if any. */
+  /** Discards muted splits and returns the phrase to speak now, if any. */
   function selectNext({ voiceOn, splitsOn }, runStatus) {
     if (!splitsOn) phrases = phrases.filter((phrase) => phrase.topic !== 'split');
-    return phrases.find(({ topic, state }) => {
-      if (topic === 'pace') return voiceOn && state === runStatus;
-      return voiceOn || !state;
-    });
+    const candidates = phrases.filter((phrase) => voiceOn || !phrase.state);
+    // A pace cue comes last: it is about the present, and "Resumed" must precede it.
+    return (
+      candidates.find(({ topic }) => topic !== 'pace') ??
+      candidates.find(({ state }) => state === runStatus)
+    );
   }
 
   function markStarted(phrase) {

@@ -41,12 +41,14 @@ export function createRecorder(services) {
   }
 
   function handleTick() {
-    if (!isLive()) {
-      speechQueue.poll();
-      updateTickTimer();
-    } else if (enqueue.activeCount === 0) {
+    if (isLive()) {
       // Skipped during a command, so that ticks cannot accumulate behind a slow write.
+      if (enqueue.activeCount > 0) return;
       enqueue(() => recordStep((state) => applyTick(state, clock.now())));
+    } else if (speechQueue.hasPendingWork()) {
+      speechQueue.poll();
+    } else {
+      updateTickTimer();
     }
   }
 

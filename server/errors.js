@@ -10,6 +10,7 @@ export function describeError(error) {
   if (error instanceof HTTPException) return { status: error.status, message: error.message };
   if (error instanceof ModelTimeoutError) return { status: 504, message: error.message };
   if (error instanceof ModelError) return { status: 502, message: error.message };
+  if (error.code === 'ECONNRESET') return { status: 400, message: 'body: Upload interrupted' };
   return {
     status: 500,
     message: `Unexpected ${error.name}`,

@@ -14,7 +14,11 @@ function createLimiter({ limit, getKey, description }) {
     limit,
     keyGenerator: getKey,
     store: createBoundedStore({ windowMs: WINDOW_MS, maxKeyCount: MAX_KEY_COUNT }),
-    handler: () => {
+    // The RateLimit headers would show every client how much of the shared model cap is left.
+    standardHeaders: false,
+    handler: (context) => {
+      const { resetTime } = context.get('rateLimit');
+      context.header('Retry-After', String(Math.ceil((resetTime.getTime() - Date.now()) / 1000)));
       throw new HTTPException(429, { message: `The daily limit ${description} is reached` });
     },
   });

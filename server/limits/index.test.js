@@ -80,3 +80,11 @@ test('names the limit and says when to retry', async () => {
   expect(body).toEqual({ error: 'The daily limit per install id is reached' });
   expect(Number(headers.get('Retry-After'))).toBeGreaterThan(0);
 });
+
+test('does not reveal how much of the model cap is left', async () => {
+  const { baseUrl } = await startRecapServer();
+
+  const { headers } = await postRecap(baseUrl);
+
+  expect([...headers.keys()].filter((name) => name.startsWith('ratelimit'))).toEqual([]);
+});

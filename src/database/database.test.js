@@ -215,6 +215,13 @@ describe('deletion', () => {
     expect(await listRunIds({ limit: 5 })).toEqual(['a']);
   });
 
+  test('deleteRun resolves when only the log truncation fails', async () => {
+    jest.spyOn(connection, 'execAsync').mockRejectedValue(new Error('database or disk is full'));
+    await database.deleteRun('a');
+
+    expect(await database.countFinishedRuns()).toBe(0);
+  });
+
   test('deleteAllData empties every table', async () => {
     await database.deleteAllData();
 

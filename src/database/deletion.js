@@ -6,7 +6,8 @@ const TRUNCATE_WRITE_AHEAD_LOG = 'PRAGMA wal_checkpoint(TRUNCATE)';
 /** The foreign keys cascade to the run's points, splits, events and recap. */
 export async function deleteRun(connection, runId) {
   await connection.runAsync('DELETE FROM runs WHERE id = ?', [runId]);
-  await connection.execAsync(TRUNCATE_WRITE_AHEAD_LOG);
+  // The run is already gone, so a failure here, such as a full disk, must not report otherwise.
+  await connection.execAsync(TRUNCATE_WRITE_AHEAD_LOG).catch(() => {});
 }
 
 export async function deleteAllData(connection) {

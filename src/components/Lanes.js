@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Svg, { Circle } from 'react-native-svg';
+
+// Lane radii as fractions of the outermost.
+const LANE_RADII = [1, 0.85, 0.7, 0.55, 0.4];
+const ACCENT_LANE_INDEX = 2;
+const MAX_VISIBLE_FRACTION = 0.82;
+
+/**
+ * The track motif. It fills the space left beside the text in a row and draws only there, so it
+ * cannot cross text of any length.
+ */
+export function Lanes({ scale = 1 }) {
+  const { colors } = useTheme();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const outerRadius = 0.4 * height + 44 * scale;
+  const centerX = width - Math.min(width, MAX_VISIBLE_FRACTION * outerRadius) + outerRadius + 1;
+  return (
+    <View aria-hidden style={styles.lanes} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+      <Svg width={width} height={height} style={styles.drawing}>
+        {LANE_RADII.map((fraction, index) => (
+          <Circle
+            key={fraction}
+            cx={centerX}
+            cy={height / 2}
+            r={fraction * outerRadius}
+            fill="none"
+            stroke={index === ACCENT_LANE_INDEX ? colors.accent : colors.heroLane}
+            strokeWidth={(index === ACCENT_LANE_INDEX ? 3 : 1.25) * scale}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lanes: { flex: 1, overflow: 'hidden' },
+  drawing: { position: 'absolute' },
+});

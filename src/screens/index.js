@@ -1,0 +1,10 @@
+export { FailureScreen } from './FailureScreen.js';
+export { GoalScreen } from './GoalScreen/GoalScreen.js';
+export { HistoryScreen } from './HistoryScreen/HistoryScreen.js';
+export { HomeScreen } from './HomeScreen/HomeScreen.js';
+export { OnboardingScreen } from './OnboardingScreen/OnboardingScreen.js';
+export { PaywallScreen } from './PaywallScreen/PaywallScreen.js';
+export { PrivacyScreen, TermsScreen } from './LegalScreens.js';
+export { RunScreen } from './RunScreen/RunScreen.js';
+export { SettingsScreen } from './SettingsScreen/SettingsScreen.js';
+export { SummaryScreen } from './SummaryScreen/SummaryScreen.js';

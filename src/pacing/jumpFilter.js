@@ -1,9 +1,9 @@
 import { getPositionSpeedMps } from './geometry.js';
 
-export const MAX_SPEED_MPS = 12;
+const MAX_SPEED_MPS = 12;
 const AGREEING_FIX_COUNT = 3;
 
-export function isReachable(from, to) {
+function isReachable(from, to) {
   return to.t > from.t && getPositionSpeedMps(from, to) <= MAX_SPEED_MPS;
 }
 
@@ -13,15 +13,15 @@ export function extendAgreeingFixes(fixes, fix) {
 }
 
 /**
- * Drops a fix that cannot be reached from `lastFix`. When three dropped fixes agree with each
+ * Holds back a fix that cannot be reached from `lastFix`. When three in a row agree with each
  * other, `lastFix` was the wrong one: all three are accepted and `isReanchored` is set.
  */
 export function filterJump(jumpFixes, lastFix, fix) {
-  if (lastFix === null || isReachable(lastFix, fix)) {
-    return { jumpFixes: [], acceptedFixes: [fix], isReanchored: false };
-  }
   const agreeingFixes = extendAgreeingFixes(jumpFixes, fix);
-  return agreeingFixes.length < AGREEING_FIX_COUNT
-    ? { jumpFixes: agreeingFixes, acceptedFixes: [], isReanchored: false }
-    : { jumpFixes: [], acceptedFixes: agreeingFixes, isReanchored: true };
+  if (agreeingFixes.length === AGREEING_FIX_COUNT) {
+    return { jumpFixes: [], acceptedFixes: agreeingFixes, isReanchored: true };
+  }
+  return lastFix === undefined || isReachable(lastFix, fix)
+    ? { jumpFixes: [], acceptedFixes: [fix], isReanchored: false }
+    : { jumpFixes: agreeingFixes, acceptedFixes: [], isReanchored: false };
 }

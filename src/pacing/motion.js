@@ -1,5 +1,5 @@
-// Decides whether the runner is standing. Auto-pause follows this decision when it is enabled;
-// the odometer follows it always.
+// Decides from the recent fixes whether the runner is standing. The odometer always follows this
+// decision; the stopwatch follows it when auto-pause is on.
 
 import { getDistanceM, getElapsedSeconds, getPositionSpeedMps } from './geometry.js';
 
@@ -7,54 +7,105 @@ export const STOP_SPEED_MPS = 0.5;
 export const STOP_HOLD_MS = 5000;
 const START_SPEED_MPS = 1;
 const START_HOLD_MS = 3000;
-// A 20:00/km goal is 0.83 m/s and never reaches START_SPEED_MPS, so displacement also counts.
-const START_DISPLACEMENT_M = 15;
-const HISTORY_MS = (1000 * START_DISPLACEMENT_M) / STOP_SPEED_MPS;
 
-export function createMotion(fix) {
-  return { isStationary: false, recentFixes: [fix] };
+// Until the runner is clearly above START_SPEED_MPS, only a standstill (which reads about 0.2 m/s)
+// is a stop. Otherwise a speed that hovers around the thresholds would pause and resume in a loop.
+const UNDERWAY_SPEED_MPS = 1.3;
+const STANDSTILL_SPEED_MPS = 0.3;
+
+// A 20:00/km goal is 0.83 m/s and never reaches START_SPEED_MPS, so walking away also ends a stop.
+// The hold is longer than STOP_HOLD_MS so that one jump of the position does not qualify.
+const WALK_AWAY_M = 15;
+const WALK_AWAY_HOLD_MS = 8000;
+const HISTORY_MS = (1000 * WALK_AWAY_M) / STOP_SPEED_MPS;
+
+// A position that moves this much faster than the reported speed is not drift.
+const MAX_DRIFT_SPEED_MPS = 1;
+// A reported speed describes one instant, so it says little about a longer step.
+const MAX_REPORTED_STEP_MS = 5000;
+
+export function createMotion() {
+  return { stationarySinceMs: null, isUnderway: false };
 }
 
-// Android reports an unknown speed as 0, so displacement decides in that case too.
-function getStepSpeedMps(from, to) {
-  return to.speedMps || getPositionSpeedMps(from, to);
+export function isStationary(motion) {
+  return motion.stationarySinceMs !== null;
 }
 
 /** The shortest tail of `fixes` that spans `durationMs`, or null when all of them span less. */
 function getTail(fixes, durationMs) {
-  const index = fixes.findLastIndex((fix) => fix.t <= fixes.at(-1).t - durationMs);
+  const startMs = fixes.at(-1).t - durationMs;
+  let index = fixes.length - 1;
+  while (index >= 0 && fixes[index].t > startMs) index -= 1;
   return index < 0 ? null : fixes.slice(index);
 }
 
-const everyStep = (fixes, predicate) =>
-  fixes.slice(1).every((fix, index) => predicate(getStepSpeedMps(fixes[index], fix)));
-
-export function isStandingStill({ recentFixes }) {
-  const tail = getTail(recentFixes, STOP_HOLD_MS);
-  if (tail === null) return false;
-  return tail.at(-1).speedMps
-    ? everyStep(tail, (speedMps) => speedMps < STOP_SPEED_MPS)
-    : getPositionSpeedMps(tail[0], tail.at(-1)) < STOP_SPEED_MPS;
+export function appendRecentFix(recentFixes, fix) {
+  const fixes = [...recentFixes, fix];
+  return getTail(fixes, HISTORY_MS) ?? fixes;
 }
 
-function findDepartureFixes(fixes) {
-  let index = fixes.length - 1;
-  while (index > 0 && getStepSpeedMps(fixes[index - 1], fixes[index]) >= STOP_SPEED_MPS) index -= 1;
-  const movingFixes = fixes.slice(index);
-  const tail = getTail(movingFixes, START_HOLD_MS);
-  if (tail === null) return null;
-  const isRunning =
-    everyStep(tail, (speedMps) => speedMps > START_SPEED_MPS) &&
-    getDistanceM(tail[0], tail.at(-1)) > START_SPEED_MPS * getElapsedSeconds(tail[0], tail.at(-1));
-  const hasWalkedAway = getDistanceM(movingFixes[0], movingFixes.at(-1)) >= START_DISPLACEMENT_M;
-  return isRunning || hasWalkedAway ? movingFixes : null;
+/** The reported speed for a step, or null. Android reports an unknown speed as 0. */
+export function getReportedSpeedMps(from, to) {
+  return to.speedMps > 0 && to.t - from.t <= MAX_REPORTED_STEP_MS ? to.speedMps : null;
 }
 
-/** When a stop ends, `departureFixes` runs from the first movement to `fix`; otherwise null. */
-export function updateMotion(previous, fix) {
-  const fixes = [...previous.recentFixes, fix];
-  const motion = { ...previous, recentFixes: getTail(fixes, HISTORY_MS) ?? fixes };
-  const departureFixes = previous.isStationary ? findDepartureFixes(motion.recentFixes) : null;
-  motion.isStationary = previous.isStationary ? departureFixes === null : isStandingStill(motion);
-  return { motion, departureFixes };
+function getSpeedMps(fixes) {
+  const positionSpeedMps = getPositionSpeedMps(fixes[0], fixes.at(-1));
+  const speedsMps = fixes.slice(1).map((fix, index) => getReportedSpeedMps(fixes[index], fix));
+  if (speedsMps.includes(null)) return positionSpeedMps;
+  const reportedSpeedMps = speedsMps.reduce((sum, speedMps) => sum + speedMps) / speedsMps.length;
+  return Math.max(reportedSpeedMps, positionSpeedMps - MAX_DRIFT_SPEED_MPS);
+}
+
+/** The fix at which the runner had already stopped, if they have stood for the hold; else null. */
+export function findStopFix({ isUnderway }, fixes) {
+  const tail = getTail(fixes, STOP_HOLD_MS);
+  const isStanding =
+    tail !== null &&
+    getSpeedMps(tail) < (isUnderway ? STOP_SPEED_MPS : STANDSTILL_SPEED_MPS) &&
+    getSpeedMps(tail.slice(0, 2)) < START_SPEED_MPS;
+  return isStanding ? tail[0] : null;
+}
+
+// The fix from which the runner has gained most on someone who moves at STOP_SPEED_MPS.
+function findFirstMovementIndex(fixes) {
+  const last = fixes.at(-1);
+  const gainsM = fixes.map(
+    (fix) => getDistanceM(fix, last) - STOP_SPEED_MPS * getElapsedSeconds(fix, last),
+  );
+  return gainsM.lastIndexOf(Math.max(...gainsM));
+}
+
+function isRunningOff(fixes) {
+  const tail = getTail(fixes, START_HOLD_MS);
+  return (
+    tail !== null &&
+    getPositionSpeedMps(tail[0], tail.at(-1)) > START_SPEED_MPS &&
+    tail.slice(1).every((fix, index) => getSpeedMps([tail[index], fix]) > START_SPEED_MPS)
+  );
+}
+
+function hasWalkedAway(fixes) {
+  return (
+    fixes.at(-1).t - fixes[0].t >= WALK_AWAY_HOLD_MS &&
+    getDistanceM(fixes[0], fixes.at(-1)) >= WALK_AWAY_M &&
+    getSpeedMps(getTail(fixes, STOP_HOLD_MS)) >= STOP_SPEED_MPS
+  );
+}
+
+/** When a stop ends, `departureFixes` runs from the first movement to the last fix; else null. */
+export function updateMotion(motion, fixes) {
+  if (isStationary(motion)) {
+    const stopFixes = fixes.filter(({ t }) => t >= motion.stationarySinceMs);
+    const movingFixes = stopFixes.slice(findFirstMovementIndex(stopFixes));
+    return isRunningOff(movingFixes) || hasWalkedAway(movingFixes)
+      ? { motion: createMotion(), departureFixes: movingFixes }
+      : { motion, departureFixes: null };
+  }
+  const tail = getTail(fixes, STOP_HOLD_MS);
+  const isUnderway =
+    motion.isUnderway || (tail !== null && getSpeedMps(tail) >= UNDERWAY_SPEED_MPS);
+  const stationarySinceMs = findStopFix(motion, fixes) === null ? null : fixes.at(-1).t;
+  return { motion: { stationarySinceMs, isUnderway }, departureFixes: null };
 }

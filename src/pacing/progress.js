@@ -30,7 +30,7 @@ const getSplitCount = (progress) => progress.lastSplit?.index ?? 0;
 // Subtracting rounded cumulative times makes the splits sum exactly to the moving time.
 function createSplit(progress, distanceM, endSeconds) {
   const seconds = endSeconds - progress.lastCrossingSeconds;
-  const paceSecPerKm = getPaceSecPerKm(seconds, distanceM) ?? 0;
+  const paceSecPerKm = getPaceSecPerKm(seconds, distanceM);
   return { index: getSplitCount(progress) + 1, distanceM, seconds, paceSecPerKm };
 }
 

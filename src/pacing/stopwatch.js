@@ -5,10 +5,6 @@ export function createStopwatch(startMs, movingMs = 0) {
   return { originMs: startMs - movingMs, pausedAtMs: startMs, resumedAtMs: startMs };
 }
 
-export function isStopwatchPaused(stopwatch) {
-  return stopwatch.resumedAtMs === null;
-}
-
 export function isPausedAt({ pausedAtMs, resumedAtMs }, t) {
   return t > pausedAtMs && (resumedAtMs === null || t <= resumedAtMs);
 }
@@ -18,9 +14,14 @@ export function getMovingMsAt({ originMs, pausedAtMs, resumedAtMs }, t) {
   return t - originMs - pausedMs;
 }
 
+/** The share of the interval from `fromMs` to `toMs` that lies outside the pause. */
+export function getMovingFraction(stopwatch, fromMs, toMs) {
+  return (getMovingMsAt(stopwatch, toMs) - getMovingMsAt(stopwatch, fromMs)) / (toMs - fromMs);
+}
+
 export function pauseStopwatch(stopwatch, t) {
-  if (isStopwatchPaused(stopwatch)) return stopwatch;
   const { originMs, pausedAtMs, resumedAtMs } = stopwatch;
+  if (resumedAtMs === null) return stopwatch;
   return {
     originMs: originMs + resumedAtMs - pausedAtMs,
     pausedAtMs: Math.max(t, resumedAtMs),

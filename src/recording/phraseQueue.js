@@ -10,7 +10,9 @@ const REPORT_BY_EVENT_KIND = {
   auto_resume: { topic: 'pause', state: 'running' },
   manual_resume: { topic: 'pause', state: 'running' },
   signal_lost: { topic: 'signal', state: 'lost' },
-  signal_restored: { topic: 'signal', state: 'available' },
+  // Without timers, the fix that ends an outage also detects it. The runner must still hear of the
+  // outage, because the silence during it did not mean "on pace".
+  signal_restored: { topic: 'signal', state: 'available', keepsEarlierReport: true },
 };
 
 // What the silence at the start of a run tells the runner.
@@ -29,10 +31,12 @@ export function createPhraseQueue() {
 
   const hasTopic = (topic) => phrases.some((phrase) => phrase.topic === topic);
 
-  function addReport(text, { topic, state }) {
-    const isReverted = hasTopic(topic) && heardStateByTopic[topic] === state;
-    phrases = phrases.filter((phrase) => phrase.topic !== topic);
-    if (!isReverted) phrases.push({ text, topic, state, attemptCount: 0 });
+  function addReport(text, { topic, state, keepsEarlierReport }) {
+    if (hasTopic(topic) && !keepsEarlierReport) {
+      phrases = phrases.filter((phrase) => phrase.topic !== topic);
+      if (heardStateByTopic[topic] === state) return;
+    }
+    phrases.push({ text, topic, state, attemptCount: 0 });
   }
 
   function addEvent(event) {

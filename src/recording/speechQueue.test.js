@@ -96,12 +96,19 @@ describe('stale reports', () => {
   test.each([
     ['fast', 'on_target'],
     ['auto_pause', 'auto_resume'],
-    ['signal_lost', 'signal_restored'],
   ])('an unspoken %s and the following %s cancel out', async (firstKind, secondKind) => {
     queue.announceEvents([{ kind: firstKind }, { kind: secondKind }], 'on_target');
     await flushPromises();
 
     expect(speech.spokenTexts).toEqual([]);
+  });
+
+  test('an outage that is detected only at its end is still announced', async () => {
+    queue.announceEvents([{ kind: 'signal_lost' }, { kind: 'signal_restored' }], 'on_target');
+    await flushPromises();
+    await completeUtterances();
+
+    expect(speech.spokenTexts).toEqual(['GPS signal lost', 'GPS is back']);
   });
 
   test('"Back on target" is spoken however late, once "Too fast" was heard', async () => {

@@ -1,0 +1,44 @@
+import pLimit from 'p-limit';
+
+const METRES_PER_DEGREE_LATITUDE = 111194.93;
+const BATCH_SECONDS = 5;
+
+// The runner's pace by mode, as an offset from the goal pace. 'stopped' has none.
+const PACE_OFFSETS_SEC_PER_KM = { onPace: 0, faster: -18, slower: 20, signalLost: 0 };
+
+/**
+ * A runner heading north with a perfect receiver, and the clock that goes with it.
+ * Time passes only in `advance`.
+ */
+export function createRunSimulator({ location, startTimeMs, getGoalPace }) {
+  const runSerially = pLimit(1);
+  let nowMs = startTimeMs;
+  let distanceM = 0;
+  let mode = 'onPace';
+
+  function advanceOneSecond() {
+    const speedMps =
+      mode === 'stopped' ? 0 : 1000 / (getGoalPace() + PACE_OFFSETS_SEC_PER_KM[mode]);
+    nowMs += 1000;
+    distanceM += speedMps;
+    const lat = 48 + distanceM / METRES_PER_DEGREE_LATITUDE;
+    return { t: nowMs, lat, lon: 11, accuracyM: mode === 'signalLost' ? 80 : 5, speedMps };
+  }
+
+  async function emitSeconds(seconds) {
+    for (let remaining = seconds; remaining > 0; remaining -= BATCH_SECONDS) {
+      const length = Math.min(remaining, BATCH_SECONDS);
+      await location.emitFixes(Array.from({ length }, advanceOneSecond));
+    }
+  }
+
+  return {
+    clock: { now: () => nowMs },
+    advance: (seconds) => runSerially(() => emitSeconds(seconds)),
+    isAdvancing: () => runSerially.activeCount > 0,
+    getMode: () => mode,
+    setMode(nextMode) {
+      mode = nextMode;
+    },
+  };
+}

@@ -6,28 +6,28 @@ import {
 } from '../../src/pacing/index.js';
 import { getPhrase } from '../../src/recording/phrases.js';
 
-// A recording has no goal distance, so it is replayed against the longest valid one.
-const GOAL_DISTANCE_M = 100000;
-
 /** Runs a recording through the engine with default settings, from its first fix to its last. */
 export function replayRun({ goalPaceSecPerKm, fixes }) {
   let state = createPacingState({
     startTimeMs: fixes[0].t,
     goalPaceSecPerKm,
-    goalDistanceM: GOAL_DISTANCE_M,
+    goalDistanceM: Infinity,
   });
+  let acceptedFixCount = 0;
   const events = [];
-  // One fix per call, because a batch is sorted and that would hide a clock change.
+  // One fix per call, as on a phone. One batch would be sorted, which hides a clock change.
   for (const fix of fixes) {
-    const result = applyFixes(state, [fix], { autoPauseOn: true });
-    state = result.state;
-    events.push(...result.events);
+    const step = applyFixes(state, [fix], { autoPauseOn: true });
+    state = step.state;
+    acceptedFixCount += step.points.length;
+    events.push(...step.events.map((event) => ({ ...event, t: fix.t })));
   }
   const { totals, partialSplit } = applyFinish(state, fixes.at(-1).t);
 
   return {
     distanceM: totals.distanceM,
     movingSeconds: totals.movingSeconds,
+    acceptedFixCount,
     splits: [...events.map((event) => event.split), partialSplit]
       .filter(Boolean)
       .map(({ index, distanceM, seconds }) => ({ index, distanceM, seconds })),

@@ -1,6 +1,7 @@
 import { createEvent } from './events.js';
 import { getDistanceM } from './geometry.js';
 import { findStopFix, isStationary, STOP_HOLD_MS } from './motion.js';
+import { getJitterM } from './speedNoise.js';
 import { pauseStopwatch, resumeStopwatch } from './stopwatch.js';
 
 // Drift stays below this. A runner who has covered less is still at the start line, where the
@@ -8,7 +9,12 @@ import { pauseStopwatch, resumeStopwatch } from './stopwatch.js';
 const FIRST_MOVEMENT_M = 10;
 
 function pauseIfStanding({ state, events }, fix) {
-  const stopFix = isStationary(state.motion) ? findStopFix(state.motion, state.recentFixes) : null;
+  if (!isStationary(state.motion)) return;
+  const stopFix = findStopFix(
+    state.motion,
+    state.recentFixes,
+    getJitterM(state.paceEstimator.noise),
+  );
   // After a tap on Resume, the runner gets the whole hold again.
   if (stopFix === null || fix.t - state.stopwatch.resumedAtMs < STOP_HOLD_MS) return;
 

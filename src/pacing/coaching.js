@@ -1,6 +1,6 @@
 import { updateCues } from './cues.js';
 import { createEvent } from './events.js';
-import { getElapsedSeconds } from './geometry.js';
+import { getElapsedSeconds } from './timeSeries.js';
 import { getReportedSpeedMps } from './motion.js';
 import { restartPaceWindow, updatePaceEstimator } from './paceEstimator.js';
 

@@ -11,6 +11,8 @@ const COOLDOWN_MS = 30000;
 // The on_target band widens instead, or noise would keep interrupting its hold.
 const HOLD_MARGINS = { offTarget: 0.5, onTarget: 2 };
 const CUE_MARGINS = { offTarget: 2, onTarget: 0.5 };
+// At a walking pace the tolerance is smaller than the noise, and the margins alone are too little.
+const OFF_GOAL_STANDARD_ERRORS = 2.8;
 // Keeps floating-point error from deciding a pace that is exactly on a threshold.
 const MIN_STANDARD_ERROR_MPS = 1e-5;
 
@@ -37,6 +39,10 @@ function classifyPace(estimate, currentKind, goalPaceSecPerKm, margins) {
   return hasReturned ? 'on_target' : currentKind;
 }
 
+function isClearlyOffGoal({ speedMps, standardErrorMps }, goalPaceSecPerKm) {
+  return Math.abs(speedMps - 1000 / goalPaceSecPerKm) > OFF_GOAL_STANDARD_ERRORS * standardErrorMps;
+}
+
 /** A cue that is due while `canCue` is false, or during its cooldown, is checked again each fix. */
 export function updateCues(cues, estimate, { goalPaceSecPerKm, t, canCue }) {
   const classify = (margins) => classifyPace(estimate, cues.kind, goalPaceSecPerKm, margins);
@@ -50,6 +56,7 @@ export function updateCues(cues, estimate, { goalPaceSecPerKm, t, canCue }) {
     t - sinceMs >= HOLD_MS[kind] &&
     t - (cues.lastCueTimesMs[kind] ?? -Infinity) >= COOLDOWN_MS &&
     !estimate.isChanging &&
+    (kind === 'on_target' || isClearlyOffGoal(estimate, goalPaceSecPerKm)) &&
     classify(CUE_MARGINS) === kind;
   return isDue
     ? { kind, candidate: null, lastCueTimesMs: { ...cues.lastCueTimesMs, [kind]: t } }

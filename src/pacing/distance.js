@@ -4,6 +4,7 @@ import { createEvent } from './events.js';
 import { getDistanceM } from './geometry.js';
 import { advanceOdometer, createOdometer, getOdometerDistanceM } from './odometer.js';
 import { advanceProgress } from './progress.js';
+import { getJitterM } from './speedNoise.js';
 import { getMovingFraction, getMovingMsAt } from './stopwatch.js';
 
 function recordProgress({ state, events }, t) {
@@ -33,7 +34,7 @@ export function measureDistance(step, from, to, movingFraction) {
   const previousM = getOdometerDistanceM(state.odometer);
   const isUninterrupted = movingFraction === 1;
   state.odometer = isUninterrupted
-    ? advanceOdometer(state.odometer, to)
+    ? advanceOdometer(state.odometer, to, getJitterM(state.paceEstimator.noise))
     : createOdometer(state.progress.distanceM + movingFraction * getDistanceM(from, to), to);
   recordProgress(step, to.t);
   return isUninterrupted ? getOdometerDistanceM(state.odometer) - previousM : null;

@@ -1,3 +1,5 @@
+import { getElapsedSeconds } from './timeSeries.js';
+
 const EARTH_RADIUS_M = 6371000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -9,10 +11,6 @@ export function getDistanceM(from, to) {
       Math.cos(to.lat * RADIANS_PER_DEGREE) *
       Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
-}
-
-export function getElapsedSeconds(from, to) {
-  return (to.t - from.t) / 1000;
 }
 
 /** Straight-line speed between two fixes, where `to.t > from.t`. */

@@ -1,14 +1,11 @@
 import { getDistanceM } from './geometry.js';
 
-// Summing every fix-to-fix step counts jitter as distance; much longer steps cut corners.
+// Summing every fix-to-fix step counts jitter as distance, and long steps cut corners. A step is
+// as long as the fix's accuracy or the measured jitter calls for, within these limits.
 const MIN_STEP_M = 10;
 const MAX_STEP_M = 20;
-// Coming back towards the anchor by this share of a step is a U-turn, not jitter.
-const TURN_BACK_FRACTION = 0.4;
-
-function getStepLengthM({ accuracyM }) {
-  return Math.min(MAX_STEP_M, Math.max(MIN_STEP_M, accuracyM));
-}
+// At this length, jitter across the direction of travel adds about 1% to a step.
+const STEP_PER_JITTER = 4;
 
 /**
  * `anchor` ends the last full step, `steppedM` into the run. `remainderM` is the distance from it
@@ -22,13 +19,17 @@ export function getOdometerDistanceM(odometer) {
   return odometer.steppedM + odometer.remainderM;
 }
 
-export function advanceOdometer(odometer, fix) {
+export function advanceOdometer(odometer, fix, jitterM) {
   const { steppedM, anchor, farthest, farthestM } = odometer;
-  const stepLengthM = getStepLengthM(fix);
+  const stepLengthM = Math.min(
+    MAX_STEP_M,
+    Math.max(MIN_STEP_M, fix.accuracyM, STEP_PER_JITTER * jitterM),
+  );
   const remainderM = getDistanceM(anchor, fix);
-  if (remainderM <= farthestM - TURN_BACK_FRACTION * stepLengthM) {
-    return advanceOdometer(createOdometer(steppedM + farthestM, farthest), fix);
-  }
+  const returnM = getDistanceM(farthest, fix);
+
+  const isUTurn = returnM >= stepLengthM && returnM > remainderM;
+  if (isUTurn) return createOdometer(steppedM + farthestM + returnM, fix);
   if (remainderM >= stepLengthM) return createOdometer(steppedM + remainderM, fix);
   return remainderM > farthestM
     ? { ...odometer, remainderM, farthest: fix, farthestM: remainderM }

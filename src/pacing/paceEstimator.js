@@ -1,6 +1,6 @@
 // Current pace: the best estimate within the last 30 s of running, with its standard error.
 
-import { getElapsedSeconds } from './geometry.js';
+import { getElapsedSeconds } from './timeSeries.js';
 import { STOP_SPEED_MPS } from './motion.js';
 import {
   appendSample,
@@ -14,6 +14,7 @@ import {
   updateSpeedCalibration,
 } from './speedCalibration.js';
 import {
+  clearNoiseSamples,
   createSpeedNoise,
   getStandardErrorMps,
   isNoiseMeasured,
@@ -45,9 +46,13 @@ export function createPaceEstimator() {
   };
 }
 
-/** Empties the window. Calibration and noise describe the receiver, so they are kept. */
-export function restartPaceWindow(estimator, t) {
+function clearWindow(estimator, t) {
   return { ...estimator, samples: [], settledAtMs: t + SETTLING_MS, estimate: null };
+}
+
+/** For a break in the running. Calibration and noise level describe the receiver, and are kept. */
+export function restartPaceWindow(estimator, t) {
+  return { ...clearWindow(estimator, t), noise: clearNoiseSamples(estimator.noise) };
 }
 
 function hasSourceConflict(samples) {
@@ -118,11 +123,11 @@ function createEstimate({ samples, noise, settledAtMs }, changeSample) {
 /** `measurement` is `{ t, seconds, positionM, reportedSpeedMps }` for the step to the last fix. */
 export function updatePaceEstimator(previous, measurement, goalSpeedMps) {
   const { calibration, increment } = blendSources(previous, measurement);
-  if (isHalt(increment, previous.noise, goalSpeedMps))
-    return restartPaceWindow(previous, increment.t);
+  const noise = updateSpeedNoise(previous.noise, increment);
+  if (isHalt(increment, noise, goalSpeedMps))
+    return clearWindow({ ...previous, noise }, increment.t);
 
   const fullWindow = trimWindow(appendSample(previous.samples, increment), previous.settledAtMs);
-  const noise = updateSpeedNoise(previous.noise, fullWindow, increment.seconds);
   const changeSample = findPaceChange(fullWindow, noise, goalSpeedMps);
   const shouldCut =
     changeSample !== null && getElapsedSeconds(changeSample, increment) >= MIN_WINDOW_SECONDS;

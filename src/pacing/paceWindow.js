@@ -1,7 +1,7 @@
 // The pace window is a list of cumulative samples `{ t, distanceM, disagreementM }`, oldest first.
 // `disagreementM` sums position distance minus calibrated reported distance.
 
-import { getElapsedSeconds } from './geometry.js';
+import { getElapsedSeconds } from './timeSeries.js';
 
 export function appendSample(samples, { t, seconds, distanceM, disagreementM }) {
   const previous = samples.at(-1) ?? { t: t - seconds * 1000, distanceM: 0, disagreementM: 0 };

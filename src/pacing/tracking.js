@@ -7,6 +7,7 @@ import { createEvent } from './events.js';
 import { appendRecentFix, isStationary, updateMotion } from './motion.js';
 import { observeTime } from './runClock.js';
 import { checkFixTimeout, restoreSignal } from './signal.js';
+import { getJitterM } from './speedNoise.js';
 import { createStopwatch, getMovingFraction, isPausedAt, pauseStopwatch } from './stopwatch.js';
 
 function startStopwatch({ state, events }, t) {
@@ -27,7 +28,8 @@ export function trackFix(step, fix, autoPauseOn) {
 
   state.clock = observeTime(state.clock, fix.t);
   state.recentFixes = appendRecentFix(state.recentFixes, fix);
-  const { motion, departureFixes } = updateMotion(state.motion, state.recentFixes);
+  const jitterM = getJitterM(state.paceEstimator.noise);
+  const { motion, departureFixes } = updateMotion(state.motion, state.recentFixes, jitterM);
   state.motion = motion;
 
   // Without ticks, a gap shows only now. One that was a stop needs no notice: nothing was missed.

@@ -29,7 +29,8 @@ const TRANSPILED_PACKAGES = [
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`];
 
 export default {
-  testTimeout: 60000,
+  // With a cold cache, a file's first render also transpiles React Native.
+  testTimeout: 240000,
   projects: [
     {
       displayName: 'node',
@@ -41,7 +42,7 @@ export default {
       displayName: 'app',
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver.js',
-      testPathIgnorePatterns: ['/node_modules/', ...NODE_DIRECTORIES],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/', ...NODE_DIRECTORIES],
       transformIgnorePatterns,
       setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],
     },

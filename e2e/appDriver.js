@@ -39,6 +39,14 @@ export async function openApp(browser, url, contextOptions) {
       }
     });
 
+  async function swipeLeft(locator) {
+    const { x, y, width, height } = await locator.boundingBox();
+    await page.mouse.move(x + width * 0.8, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(x + width * 0.3, y + height / 2, { steps: 12 });
+    await page.mouse.up();
+  }
+
   async function completeOnboarding() {
     for (const name of ['Next', 'Next', 'Set up location', 'Continue']) await pressButton(name);
   }
@@ -57,6 +65,7 @@ export async function openApp(browser, url, contextOptions) {
   }
 
   await page.goto(url, { timeout: LOAD_TIMEOUT_MS });
+  await getByRole('button', 'Next').waitFor({ timeout: LOAD_TIMEOUT_MS });
   return {
     page,
     consoleErrors,
@@ -64,6 +73,7 @@ export async function openApp(browser, url, contextOptions) {
     pressButton,
     waitForText,
     pressDevControls,
+    swipeLeft,
     completeOnboarding,
     enterGoal,
     setGoal,

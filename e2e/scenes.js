@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 // Each scene starts from a first launch and calls `capture` in every state it reaches.
 // `DENSE` marks a screen's densest states, which are also captured on the smallest phone.
 const DENSE = { isDense: true };
@@ -93,6 +95,7 @@ async function showRun(app, capture) {
   await app.pressDevControls('Runner: On pace', 'Skip ahead: +30 s');
   await app.pressButton('Pause');
   await capture('run-paused');
+  await capture('run-finish-held', { heldButton: 'Finish run' });
   await app.pressButton('Finish run');
   await capture('run-finish-tapped');
   await app.pressButton('Resume');
@@ -154,7 +157,7 @@ async function showRecap(app, capture) {
   await capture('recap-failed');
   await app.pressDevControls('Recap: Success');
   await app.pressButton('Retry');
-  await app.page.getByText('Next time').scrollIntoViewIfNeeded();
+  await app.page.getByText('Next time').evaluate((element) => element.scrollIntoView());
   await capture('recap', DENSE);
   await app.pressButton('Back');
   await app.pressDevControls(
@@ -183,6 +186,8 @@ async function showHistory(app, capture) {
   await app.pressButton('Cancel');
   await app.pressDevControls('Sample runs: 7 runs');
   await capture('history');
+  await app.swipeLeft(app.page.getByRole('button', { name: /kilometres/ }).nth(1));
+  await capture('history-swiped');
   await app.pressButton(/older runs/);
   await app.pressButton('Start 7-day free trial');
   await app.pressDevControls(
@@ -258,7 +263,21 @@ async function showFailures(app, capture) {
   await capture('failure-database', DENSE);
 }
 
+// The splash screen is native, so this page draws it from the same configuration.
+async function showSplash({ page }, capture) {
+  const { plugins } = JSON.parse(await readFile('app.json', 'utf8')).expo;
+  const [, splash] = plugins.find(([name]) => name === 'expo-splash-screen');
+  const source = `data:image/png;base64,${await readFile(splash.image, 'base64')}`;
+  const style = `margin:0;height:100vh;display:grid;place-items:center;background:${splash.backgroundColor}`;
+  await page.goto('about:blank');
+  await page.setContent(
+    `<body style="${style}"><img width="${splash.imageWidth}" src="${source}">`,
+  );
+  await capture('splash');
+}
+
 export const SCENES = {
+  splash: showSplash,
   onboarding: showOnboarding,
   home: showHome,
   goal: showGoal,

@@ -9,6 +9,7 @@ import { SCENES } from './scenes.js';
 const OUTPUT_DIRECTORY = 'screenshots';
 const CONCURRENT_SCENE_COUNT = 3;
 const SETTLE_MS = 800;
+const PARTIAL_HOLD_MS = 750;
 const HIDE_DEV_TAB = '[aria-label="Open dev panel"] { visibility: hidden; }';
 
 const REGULAR_PHONE = { width: 390, height: 844, top: 47, bottom: 34, keyboardHeight: 290 };
@@ -22,11 +23,26 @@ async function emulatePhone(page, session, phone, hasKeyboard) {
   await page.setViewportSize({ width: phone.width, height });
 }
 
-async function createCapture({ page, pressButton }) {
+// A screenshot can take longer than the hold, so the page's clock stops part of the way through.
+async function captureDuringHold(page, button, takeScreenshot) {
+  await button.hover();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await page.mouse.down();
+  await page.clock.runFor(PARTIAL_HOLD_MS);
+  await takeScreenshot();
+  await page.mouse.move(0, 0);
+  await page.mouse.up();
+  await page.clock.resume();
+}
+
+async function createCapture({ page, getByRole, pressButton }) {
   const session = await page.context().newCDPSession(page);
   await emulatePhone(page, session, REGULAR_PHONE);
 
-  return async function captureState(name, { isDense, hasKeyboard, hasShareCard } = {}) {
+  return async function captureState(
+    name,
+    { isDense, hasKeyboard, hasShareCard, heldButton } = {},
+  ) {
     const getPath = (suffix) =>
       path.join(OUTPUT_DIRECTORY, `${name}-${suffix}.png`.toLowerCase().replaceAll(' ', '-'));
     const variants = [
@@ -38,7 +54,10 @@ async function createCapture({ page, pressButton }) {
       await emulatePhone(page, session, phone, hasKeyboard);
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_MS);
-      await page.screenshot({ path: getPath(suffix), style: HIDE_DEV_TAB });
+      const takeScreenshot = () => page.screenshot({ path: getPath(suffix), style: HIDE_DEV_TAB });
+      if (heldButton)
+        await captureDuringHold(page, getByRole('button', heldButton), takeScreenshot);
+      else await takeScreenshot();
     }
     await emulatePhone(page, session, REGULAR_PHONE);
     if (hasShareCard) {

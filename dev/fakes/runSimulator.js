@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 
 const METRES_PER_DEGREE_LATITUDE = 111194.93;
-const BATCH_SECONDS = 5;
+// Skipping ahead costs one database transaction per batch.
+const BATCH_SECONDS = 60;
 
 // The runner's pace by mode, as an offset from the goal pace. 'stopped' has none.
 const PACE_OFFSETS_SEC_PER_KM = { onPace: 0, faster: -18, slower: 20, signalLost: 0 };

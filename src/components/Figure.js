@@ -13,14 +13,14 @@ const MIN_DISPLAY_SIZE = 56;
 const getUnitSize = (size) => Math.min(24, Math.max(14, 10 + size / 8));
 
 /** A number with an optional label and unit. A screen reader reads `description` in its place. */
-export function Figure({ label, value, unit, size, description, tone = 'surface', style }) {
+export function Figure({ label, value, unit, size, description, tone = 'surface', ...props }) {
   const roles = TONES[tone];
   return (
     <View
       accessible
       role="group"
       aria-label={[label, description].filter(Boolean).join(', ')}
-      style={style}
+      {...props}
     >
       {label && (
         <Text variant="label" color={roles.secondary} numberOfLines={1}>

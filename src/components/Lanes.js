@@ -17,14 +17,20 @@ export function Lanes({ scale = 1 }) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const outerRadius = 0.4 * height + 44 * scale;
   const centerX = width - Math.min(width, MAX_VISIBLE_FRACTION * outerRadius) + outerRadius + 1;
+  // The drawing overflows the row vertically, and the surrounding card clips it.
+  const drawingHeight = 2 * outerRadius + 4;
   return (
     <View aria-hidden style={styles.lanes} onLayout={(event) => setSize(event.nativeEvent.layout)}>
-      <Svg width={width} height={height} style={styles.drawing}>
+      <Svg
+        width={width}
+        height={drawingHeight}
+        style={[styles.drawing, { top: (height - drawingHeight) / 2 }]}
+      >
         {LANE_RADII.map((fraction, index) => (
           <Circle
             key={fraction}
             cx={centerX}
-            cy={height / 2}
+            cy={drawingHeight / 2}
             r={fraction * outerRadius}
             fill="none"
             stroke={index === ACCENT_LANE_INDEX ? colors.accent : colors.heroLane}
@@ -37,6 +43,6 @@ export function Lanes({ scale = 1 }) {
 }
 
 const styles = StyleSheet.create({
-  lanes: { flex: 1, overflow: 'hidden' },
+  lanes: { flex: 1, pointerEvents: 'none' },
   drawing: { position: 'absolute' },
 });

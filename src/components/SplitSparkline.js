@@ -11,7 +11,9 @@ const BAR_FILL_FRACTION = 0.66;
 /** A run's splits as small upright bars. Taller is faster. */
 export function SplitSparkline({ run, width = 66 }) {
   const { colors } = useTheme();
-  const paces = groupSplitPaces(getSplitRows(run).rows, MAX_BAR_COUNT);
+  // A short last split says little about pace, so it is drawn only when it is the whole run.
+  const rows = getSplitRows(run).rows.filter((row) => !row.isPartial || row.index === 1);
+  const paces = groupSplitPaces(rows, MAX_BAR_COUNT);
   const getBarFraction = createBarScale(paces, run.goalPaceSecPerKm);
   const barPitch = Math.min(MAX_BAR_PITCH, width / paces.length);
   const barWidth = barPitch * BAR_FILL_FRACTION;

@@ -10,8 +10,10 @@ const createStyle = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSiz
 const TABULAR_DIGITS = { fontVariant: ['tabular-nums'] };
 
 export const TEXT_STYLES = {
+  // For digits only: Android would clip descenders at this line height.
   display: { ...createStyle('BarlowCondensed-Bold', 44, 46), ...TABULAR_DIGITS },
-  headline: createStyle('BarlowCondensed-Bold', 30, 35),
+  banner: createStyle('BarlowCondensed-Bold', 44, 50),
+  headline: createStyle('BarlowCondensed-Bold', 30, 36),
   figure: { ...createStyle('BarlowCondensed-SemiBold', 21, 25), ...TABULAR_DIGITS },
   title: createStyle('Barlow-SemiBold', 22, 28),
   subtitle: createStyle('Barlow-SemiBold', 17, 22),
@@ -27,5 +29,6 @@ export const TEXT_STYLES = {
   caption: createStyle('Barlow-Regular', 14, 19),
 };
 
-/** Running text follows the system font size furthest. Display text is already large. */
-export const getMaxFontScale = (variant) => ({ display: 1, body: 2, caption: 2 })[variant] ?? 1.3;
+/** Running text follows the system font size furthest. The largest styles do not grow. */
+export const getMaxFontScale = (variant) =>
+  ({ display: 1, banner: 1, body: 2, caption: 2 })[variant] ?? 1.3;

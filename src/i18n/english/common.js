@@ -59,7 +59,7 @@ export const toasts = {
 
 export const failure = {
   database: {
-    title: "Your runs didn't open",
+    title: "Couldn't open your runs",
     body: 'Nothing has been deleted. If trying again does not help, free up some storage or update Hushpace.',
   },
   render: {

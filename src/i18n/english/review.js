@@ -50,7 +50,7 @@ export const recap = {
 export const history = {
   title: 'History',
   emptyTitle: 'No runs yet',
-  emptyBody: 'Finish a run and it appears here with every split.',
+  emptyBody: 'Every run you finish appears here, with its pace and splits.',
   emptyAction: 'Go for a run',
   locked_one: '{{count}} older run — Pro',
   locked_other: '{{count}} older runs — Pro',

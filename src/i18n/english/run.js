@@ -25,9 +25,9 @@ export const run = {
     signal_lost: "The clock runs on. No pace cues until it's back",
   },
   notice: {
-    waitingAdvice: 'Move into the open, away from tall buildings',
+    waitingAdvice: 'Try moving out into the open',
     saveFailed: 'Saving failed. Retrying as you run',
-    holdToFinish: 'Keep holding to finish your run',
+    holdToFinish: 'Press and hold to finish',
   },
   currentPace: 'Current pace',
   slower: 'Slower',
@@ -46,7 +46,7 @@ export const run = {
   finish: 'Finish run',
   discard: {
     title: 'Discard this run?',
-    body: "You've covered less than {{distanceM}} m.",
+    body: "You've covered less than {{distanceM}}\u00A0m.",
     confirm: 'Discard',
     save: 'Save anyway',
   },

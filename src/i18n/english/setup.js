@@ -1,6 +1,6 @@
 export const onboarding = {
   pacing: {
-    title: "Silence means you're on pace",
+    title: "Silence means you're\u00A0on pace",
     body: "Hushpace speaks when you drift, when you're back, and at each kilometre. The rest of the run is yours.",
   },
   headphones: {
@@ -38,8 +38,12 @@ export const home = {
   hint: "Silence means you're on pace",
   voiceOffHint: "Voice cues are off. You won't hear when you drift",
   lastRun: 'Last run · {{date}}',
-  noRunsTitle: 'Your first run starts here',
-  noRunsBody: "Press Start and pocket your phone. You'll see every split when you finish.",
+  firstRun: {
+    title: 'Your first run',
+    pocket: 'Press Start and pocket your phone',
+    cues: 'Hear a cue only when you drift',
+    splits: 'Get your split at every kilometre',
+  },
   unfinished: {
     label: 'Interrupted · {{date}}',
     title: 'Resume or finish unfinished run',
@@ -64,7 +68,7 @@ export const goal = {
   errors: {
     distanceFormat: 'Enter the distance as a number, like 10.5',
     distanceRange: 'Distance must be from {{minKm}} to {{maxKm}} km',
-    timeFormat: 'Use digits only for the time',
+    timeFormat: 'Use whole numbers for hours, minutes and seconds',
     timeZero: 'Time must be more than zero',
     paceTooFast: "That pace isn't humanly runnable",
     paceTooSlow: 'Too slow to track as a run',

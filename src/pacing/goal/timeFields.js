@@ -4,6 +4,8 @@ import { MAX_PACE_SEC_PER_KM } from './limits.js';
 export const EMPTY_TIME_FIELDS = ['', '', ''];
 
 const SEPARATOR_PATTERN = /[:.,\s]+/;
+// Later parts need two digits and one kind of separator: "1.5" and "24:30.5" are not h:mm:ss.
+const PASTED_TIME_PATTERN = /^\d+([:.,\s])\d\d(\1\d\d)?$/;
 const isDigits = (text) => /^\d*$/.test(text);
 const padField = (value) => String(value).padStart(2, '0');
 
@@ -42,11 +44,12 @@ function isFieldComplete(index, text, distanceKm) {
  * three fields. `shouldAdvance` is true when focus belongs in the next field.
  */
 export function editTimeField({ fields, index, text, distanceKm }) {
-  const parts = text.normalize('NFKC').split(SEPARATOR_PATTERN).filter(Boolean);
-  const isNumeric = parts.length <= 3 && parts.every(isDigits);
-  if (isNumeric && parts.length > 1) {
+  const cleanText = text.normalize('NFKC').trim();
+  const parts = cleanText.split(SEPARATOR_PATTERN).filter(Boolean);
+  if (PASTED_TIME_PATTERN.test(cleanText)) {
     return { fields: normalizeTimeFields(['0', ...parts].slice(-3)), shouldAdvance: false };
   }
+  const isNumeric = parts.length <= 1 && parts.every(isDigits);
   const value = isNumeric ? parts.join('') : text;
   const hasSeparator = SEPARATOR_PATTERN.test(text);
   return {

@@ -18,11 +18,22 @@ export const RunRow = memo(function RunRow({ run, onOpen, onDelete }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef(null);
+  const isSwipedRef = useRef(false);
 
   // The list recycles this row for other runs.
   useEffect(() => {
     swipeableRef.current?.reset();
+    isSwipedRef.current = false;
   }, [run.id]);
+
+  function setSwiped(isSwiped) {
+    isSwipedRef.current = isSwiped;
+  }
+
+  // The touch that swipes the row open, or closes it, is not a tap on the run.
+  function openRun() {
+    if (!isSwipedRef.current) onOpen(run);
+  }
 
   function requestDelete() {
     swipeableRef.current?.close();
@@ -43,13 +54,15 @@ export const RunRow = memo(function RunRow({ run, onOpen, onDelete }) {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
       renderRightActions={renderDeleteAction}
       containerStyle={styles.container}
       childrenContainerStyle={styles.backing}
     >
       <Card
         label={`${formatDate(run.startedAt, 'full')}, ${describeRunTotals(run)}`}
-        onPress={() => onOpen(run)}
+        onPress={openRun}
         onLongPress={requestDelete}
         accessibilityActions={[{ name: 'delete', label: t('summary.deleteRun') }]}
         onAccessibilityAction={requestDelete}
@@ -60,7 +73,12 @@ export const RunRow = memo(function RunRow({ run, onOpen, onDelete }) {
             {formatDate(run.startedAt, 'day')}
           </Text>
           <View style={styles.totals}>
-            <DistanceFigure distanceM={run.distanceM} size={34} style={styles.distance} />
+            <DistanceFigure
+              accessible={false}
+              distanceM={run.distanceM}
+              size={34}
+              style={styles.distance}
+            />
             <View style={styles.timeAndPace}>
               <TimeAndPace run={run} />
             </View>

@@ -65,7 +65,7 @@ export function NoGoalCard() {
   const { widthScale, isShort } = useScreenSize();
   return (
     <HeroCard style={!isShort && styles.emptyCard} contentStyle={styles.emptyContent}>
-      <Text role="heading" variant="display" size={52 * widthScale} color="onHero">
+      <Text role="heading" variant="banner" size={52 * widthScale} color="onHero">
         {t('home.noGoalTitle')}
       </Text>
       <Text color="onHeroVariant">{t('home.noGoalBody')}</Text>

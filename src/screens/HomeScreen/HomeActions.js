@@ -80,5 +80,5 @@ export function HomeActions({ interruptedRun }) {
 const styles = StyleSheet.create({
   hint: { justifyContent: 'center' },
   row: { flexDirection: 'row', gap: 12 },
-  rowButton: { flexGrow: 1, paddingHorizontal: 8 },
+  rowButton: { flexGrow: 1, gap: 4, paddingHorizontal: 6 },
 });

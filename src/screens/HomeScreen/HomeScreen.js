@@ -4,7 +4,6 @@ import {
   Button,
   Header,
   IconButton,
-  InfoCard,
   Screen,
   ScreenBody,
   ScreenFooter,
@@ -17,6 +16,7 @@ import {
 } from '../../redux/index.js';
 import { GoalCard, NoGoalCard } from './GoalCard.js';
 import { HomeActions } from './HomeActions.js';
+import { HowItWorksCard } from './HowItWorksCard.js';
 import { LastRunCard } from './LastRunCard.js';
 import { LocationCard } from './LocationNotices.js';
 import { UnfinishedRunCard } from './UnfinishedRunCard.js';
@@ -57,9 +57,7 @@ export function HomeScreen({ navigation }) {
             onPress={() => navigation.navigate('Summary', { runId: lastRun.id })}
           />
         )}
-        {goal && !lastRun && !interruptedRun && (
-          <InfoCard icon="run" title={t('home.noRunsTitle')} body={t('home.noRunsBody')} />
-        )}
+        {!lastRun && !interruptedRun && <HowItWorksCard />}
       </ScreenBody>
       <ScreenFooter>
         {goal || interruptedRun ? (

@@ -25,7 +25,7 @@ export function LastRunCard({ run, onPress }) {
         <Icon name="chevron-right" color="onSurfaceVariant" size={20} />
       </View>
       <View style={styles.row}>
-        <DistanceFigure distanceM={run.distanceM} size={44} />
+        <DistanceFigure accessible={false} distanceM={run.distanceM} size={44} />
         <SplitSparkline run={run} width={84} />
       </View>
       <View style={styles.row}>

@@ -12,7 +12,7 @@ export function UnfinishedRunCard({ run }) {
       <Text variant="label" color="accent">
         {t('home.unfinished.label', { date: formatDate(run.startedAt, 'day') })}
       </Text>
-      <Text role="heading" variant="display" size={36 * widthScale} color="onHero">
+      <Text role="heading" variant="banner" size={36 * widthScale} color="onHero">
         {t('home.unfinished.title')}
       </Text>
       <Text variant="caption" size={15} color="onHeroVariant">

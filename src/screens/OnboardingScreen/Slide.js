@@ -18,7 +18,7 @@ export function Slide({ slideName, title, body, locationIcon, isActive }) {
         topInset={top}
       />
       <ScrollView contentContainerStyle={[styles.text, isShort && styles.shortText]}>
-        <Text role="heading" variant="display" size={isShort ? 28 : 44}>
+        <Text role="heading" variant="banner" size={isShort ? 28 : 42}>
           {title}
         </Text>
         <Text color="onSurfaceVariant" size={isShort ? 15 : 17}>
@@ -31,6 +31,6 @@ export function Slide({ slideName, title, body, locationIcon, isActive }) {
 
 const styles = StyleSheet.create({
   slide: { flex: 1 },
-  text: { gap: 10, paddingHorizontal: 24, paddingTop: 30 },
+  text: { gap: 8, paddingHorizontal: 24, paddingTop: 26 },
   shortText: { gap: 6, paddingTop: 18 },
 });

@@ -28,8 +28,8 @@ export function PaywallHero({ onClose }) {
         </View>
         <Text
           role="heading"
-          variant="display"
-          size={isShort ? 26 : 46}
+          variant="banner"
+          size={isShort ? 26 : 44}
           color="onHero"
           style={!isShort && styles.title}
         >
@@ -48,11 +48,11 @@ export function PaywallHero({ onClose }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  hero: { flexDirection: 'row', backgroundColor: colors.heroBackground },
+  hero: { flexDirection: 'row', overflow: 'hidden', backgroundColor: colors.heroBackground },
   content: { flexShrink: 1, gap: 8, paddingLeft: 24, paddingRight: 6, paddingBottom: 24 },
   shortContent: { gap: 3, paddingBottom: 12 },
   heading: { alignItems: 'flex-start', gap: 12 },
   shortHeading: { flexDirection: 'row', alignItems: 'center', gap: 0, marginBottom: -8 },
   close: { marginLeft: -14 },
-  title: { maxWidth: 220, marginBottom: 6 },
+  title: { maxWidth: 220, marginTop: -4 },
 }));

@@ -69,7 +69,7 @@ export function RunScreen({ navigation }) {
           paceSecPerKm={run.paceSecPerKm}
           description={`${t('run.currentPace')}, ${describePace(run.paceSecPerKm)}`}
           tone="run"
-          size={isWidePace ? paceSize * 0.8 : paceSize}
+          size={isWidePace ? paceSize * 0.78 : paceSize}
           style={[
             styles.pace,
             { height: paceSize * 1.05 },

@@ -30,7 +30,7 @@ export function StatusHeading({ run, scale, hasHint }) {
     <View>
       <View style={styles.row}>
         <Icon name={STATUS_ICONS[run.status]} color="onHero" size={size * 0.86} />
-        <Text role="heading" variant="display" size={size} color="onHero" numberOfLines={1}>
+        <Text role="heading" variant="banner" size={size} color="onHero" numberOfLines={1}>
           {t(`run.status.${run.status}`)}
         </Text>
       </View>

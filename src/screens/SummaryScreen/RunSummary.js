@@ -17,12 +17,13 @@ import {
   deleteRun,
   getShareCardSize,
   loadRecap,
+  MIN_RUN_DISTANCE_M,
   selectRecapEntry,
   shareRun,
 } from '../../redux/index.js';
 import { RecapCard } from './RecapCard.js';
 import { RecapPrompt } from './RecapPrompt.js';
-import { ShareCard } from './ShareCard.js';
+import { ShareCard } from './ShareCard/ShareCard.js';
 import { SplitTable } from './SplitTable.js';
 import { TotalsCard } from './TotalsCard.js';
 
@@ -59,7 +60,7 @@ export function RunSummary({ run }) {
   }
 
   function renderRecap() {
-    if (!recapEntry || run.splits.length === 0) return null;
+    if (!recapEntry || run.distanceM < MIN_RUN_DISTANCE_M) return null;
     return recapEntry.recap ? (
       <RecapCard recap={recapEntry.recap} />
     ) : (

@@ -26,18 +26,23 @@ export function moveAnchor(step, fix) {
 }
 
 /**
- * Counts the way between two fixes; if it contains a pause, only the `movingFraction` outside it.
- * Returns the odometer's change, which jitter can make negative, or null after a pause.
+ * Counts the way between two fixes, of whose time `movingFraction` lies outside a pause.
+ * Returns the odometer's change, which jitter can make negative, or null if there was a pause.
  */
 export function measureDistance(step, from, to, movingFraction) {
   const { state } = step;
   const previousM = getOdometerDistanceM(state.odometer);
-  const isUninterrupted = movingFraction === 1;
-  state.odometer = isUninterrupted
-    ? advanceOdometer(state.odometer, to, getJitterM(state.paceEstimator.noise))
-    : createOdometer(state.progress.distanceM + movingFraction * getDistanceM(from, to), to);
+  const hasPause = movingFraction < 1;
+  if (hasPause) {
+    // Where the runner was at the taps is unknown, so the moving time is credited at goal pace.
+    const reachM = (movingFraction * (to.t - from.t)) / state.goalPaceSecPerKm;
+    const creditM = Math.min(reachM, getDistanceM(from, to));
+    state.odometer = createOdometer(state.progress.distanceM + creditM, to);
+  } else {
+    state.odometer = advanceOdometer(state.odometer, to, getJitterM(state.paceEstimator.noise));
+  }
   recordProgress(step, to.t);
-  return isUninterrupted ? getOdometerDistanceM(state.odometer) - previousM : null;
+  return hasPause ? null : getOdometerDistanceM(state.odometer) - previousM;
 }
 
 /** Counts the way from the first movement after a stop to the fix that confirmed it. */

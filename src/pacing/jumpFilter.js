@@ -1,6 +1,6 @@
 import { getPositionSpeedMps } from './geometry.js';
 
-const MAX_SPEED_MPS = 12;
+export const MAX_SPEED_MPS = 12;
 const AGREEING_FIX_COUNT = 3;
 
 function isReachable(from, to) {

@@ -124,8 +124,9 @@ function createEstimate({ samples, noise, settledAtMs }, changeSample) {
 export function updatePaceEstimator(previous, measurement, goalSpeedMps) {
   const { calibration, increment } = blendSources(previous, measurement);
   const noise = updateSpeedNoise(previous.noise, increment);
-  if (isHalt(increment, noise, goalSpeedMps))
+  if (isHalt(increment, noise, goalSpeedMps)) {
     return clearWindow({ ...previous, noise }, increment.t);
+  }
 
   const fullWindow = trimWindow(appendSample(previous.samples, increment), previous.settledAtMs);
   const changeSample = findPaceChange(fullWindow, noise, goalSpeedMps);

@@ -212,7 +212,7 @@ describe('manual pause', () => {
     expect(engine.getTotals().distanceM).toBeCloseTo(500, 1);
   });
 
-  test('a bus ride during a long pause without fixes adds one step at most', () => {
+  test('a bus ride during a long pause without fixes adds no distance', () => {
     const rideFixes = createFixes([
       runFor(60),
       omitFixes({ seconds: 1200, speedMps: 4 }),
@@ -225,7 +225,18 @@ describe('manual pause', () => {
 
     expect(engine.getCueKinds()).toEqual(['manual_pause', 'manual_resume']);
     expect(engine.getTotals().movingSeconds).toBe(90);
-    expect(Math.abs(engine.getTotals().distanceM - 300)).toBeLessThan(4);
+    expect(engine.getTotals().distanceM).toBeCloseTo(300, 1);
+  });
+
+  test('a pause inside a tunnel keeps the distance that was run around it', () => {
+    const tunnel = [runFor(20), standFor(60), runFor(25)].map(omitFixes);
+    const tunnelFixes = createFixes([runFor(60), ...tunnel, runFor(15)]);
+    const engine = runFixes(tunnelFixes.slice(0, 61));
+    engine.pause(80);
+    engine.resume(140);
+    engine.applyEach(tunnelFixes.slice(61));
+
+    expect(engine.getTotals()).toMatchObject({ distanceM: 400, movingSeconds: 120 });
   });
 
   test('finishing while paused adds no time after the tap', () => {

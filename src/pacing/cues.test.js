@@ -106,6 +106,25 @@ describe('the state machine', () => {
     expect(engine.getCueKinds()).toEqual(['slow']);
   });
 
+  test.each([100, 104, 108, 112, 116])(
+    'a surge that starts at second %i and rounds a bend is cued on time without reported speed',
+    (startSeconds) => {
+      // A quarter circle from 400 m to 420 m joins two straights.
+      const radiusM = 40 / Math.PI;
+      const route = (distanceM) => {
+        const angle = Math.min(20, Math.max(0, distanceM - 400)) / radiusM;
+        return {
+          northM: Math.min(distanceM, 400) + radiusM * Math.sin(angle),
+          eastM: radiusM * (1 - Math.cos(angle)) + Math.max(0, distanceM - 420),
+        };
+      };
+      const segments = [runFor(startSeconds), runFor(20, -15), runFor(12)];
+      const engine = runSegments(segments, { route, reportSpeed: () => null });
+
+      expect(engine.getCueKinds()).toEqual(['fast', 'on_target']);
+    },
+  );
+
   test('a gradual acceleration is cued within 25 s of leaving the band', () => {
     // The pace passes 4:50 /km at second 137.
     const engine = runSegments([runFor(100), ...changeSpeed(120, GOAL_SPEED_MPS, 1000 / 270)]);
@@ -196,6 +215,28 @@ describe.each([
     expect(engine.getCueKinds()).toEqual(
       Array(5).fill(['fast', 'on_target', 'slow', 'on_target']).flat(),
     );
+  });
+});
+
+describe('heavy receiver noise without reported speed', () => {
+  const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
+  const runWithNoise = (segments, noise) =>
+    runFixes(addReceiverNoise(createFixes(segments, { reportSpeed: () => null }), noise));
+
+  test.each(SEEDS)('slowing to a walk is "Too slow" within 45 s (seed %i)', (seed) => {
+    const segments = [runFor(200), { seconds: 45, speedMps: 1.2 }];
+    const engine = runWithNoise(segments, { seed, driftM: 2.5 });
+
+    expect(engine.getCueKinds().at(-1)).toBe('slow');
+  });
+
+  test('a runner who stays 20 s/km slow hears "Back on target" under 3 times an hour', () => {
+    const cueKinds = SEEDS.flatMap((seed) =>
+      runWithNoise([runFor(1800, 20)], { seed }).getCueKinds(),
+    );
+    const hours = SEEDS.length / 2;
+
+    expect(cueKinds.filter((kind) => kind === 'on_target').length / hours).toBeLessThan(3);
   });
 });
 

@@ -1,11 +1,18 @@
 import { getDistanceM } from './geometry.js';
 
 // Summing every fix-to-fix step counts jitter as distance, and long steps cut corners. A step is
-// as long as the fix's accuracy or the measured jitter calls for, within these limits.
-const MIN_STEP_M = 10;
+// as long as the fix's accuracy or the measured jitter calls for.
+const USUAL_STEP_M = 10;
 const MAX_STEP_M = 20;
-// At this length, jitter across the direction of travel adds about 1% to a step.
-const STEP_PER_JITTER = 4;
+// Jitter across the direction of travel adds about 1% to a step of 4 times its size, and nothing
+// measurable to a step of 20 times.
+const MIN_STEP_PER_JITTER = 4;
+const MAX_STEP_PER_JITTER = 20;
+
+function getStepLengthM(accuracyM, jitterM) {
+  const preferredM = Math.min(USUAL_STEP_M, MAX_STEP_PER_JITTER * jitterM);
+  return Math.min(MAX_STEP_M, Math.max(preferredM, accuracyM, MIN_STEP_PER_JITTER * jitterM));
+}
 
 /**
  * `anchor` ends the last full step, `steppedM` into the run. `remainderM` is the distance from it
@@ -21,10 +28,7 @@ export function getOdometerDistanceM(odometer) {
 
 export function advanceOdometer(odometer, fix, jitterM) {
   const { steppedM, anchor, farthest, farthestM } = odometer;
-  const stepLengthM = Math.min(
-    MAX_STEP_M,
-    Math.max(MIN_STEP_M, fix.accuracyM, STEP_PER_JITTER * jitterM),
-  );
+  const stepLengthM = getStepLengthM(fix.accuracyM, jitterM);
   const remainderM = getDistanceM(anchor, fix);
   const returnM = getDistanceM(farthest, fix);
 

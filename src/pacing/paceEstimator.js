@@ -31,7 +31,7 @@ const SETTLING_WINDOW_MS = 5000;
 const CHANGE_STANDARD_ERRORS = 6;
 // 0.5% is 1.5 s/km at 5:00/km. A smaller change is not worth a shorter window.
 const MIN_CHANGE_FRACTION = 0.005;
-// One step counts as a halt only when noise could not have produced it at goal pace.
+// One step counts as a halt only when noise could not have produced it at the recent speed.
 const HALT_STANDARD_ERRORS = 4;
 // Position and calibrated speed that differ by more than this cannot both be right.
 const MAX_DISAGREEMENT_FRACTION = 0.25;
@@ -55,15 +55,20 @@ export function restartPaceWindow(estimator, t) {
   return { ...clearWindow(estimator, t), noise: clearNoiseSamples(estimator.noise) };
 }
 
-function hasSourceConflict(samples) {
+function hasSourceConflict(samples, goalSpeedMps) {
   if (samples.length === 0) return false;
   const [first, last] = [samples[0], samples.at(-1)];
   const disagreementM = Math.abs(last.disagreementM - first.disagreementM);
-  return disagreementM > MAX_DISAGREEMENT_FRACTION * (last.distanceM - first.distanceM);
+  // Noise does not shrink when the runner slows to a walk, so neither does the limit.
+  const scaleM = Math.max(
+    last.distanceM - first.distanceM,
+    goalSpeedMps * getDurationSeconds(samples),
+  );
+  return disagreementM > MAX_DISAGREEMENT_FRACTION * scaleM;
 }
 
 // Over 30 s the two sources are about equally noisy, and their errors are independent.
-function blendSources(estimator, { t, seconds, positionM, reportedSpeedMps }) {
+function blendSources(estimator, { t, seconds, positionM, reportedSpeedMps }, goalSpeedMps) {
   if (reportedSpeedMps === null) {
     const increment = { t, seconds, distanceM: positionM, disagreementM: 0 };
     return { calibration: estimator.calibration, increment };
@@ -72,7 +77,7 @@ function blendSources(estimator, { t, seconds, positionM, reportedSpeedMps }) {
   const calibration = updateSpeedCalibration(
     estimator.calibration,
     { seconds, positionM, reportedM },
-    hasSourceConflict(estimator.samples),
+    hasSourceConflict(estimator.samples, goalSpeedMps),
   );
   const calibratedM = getCalibratedDistanceM(calibration, reportedM);
   const distanceM = (positionM + calibratedM) / 2;
@@ -82,9 +87,10 @@ function blendSources(estimator, { t, seconds, positionM, reportedSpeedMps }) {
   };
 }
 
-function isHalt({ distanceM, seconds }, noise, goalSpeedMps) {
+function isHalt({ distanceM, seconds }, noise) {
   const marginMps = HALT_STANDARD_ERRORS * getStandardErrorMps(noise, seconds);
-  return distanceM / seconds < Math.min(STOP_SPEED_MPS, goalSpeedMps - marginMps);
+  const recentSpeedMps = getMeanSpeedMps(noise.samples[0], noise.samples.at(-1));
+  return distanceM / seconds < Math.min(STOP_SPEED_MPS, recentSpeedMps - marginMps);
 }
 
 function trimWindow(samples, settledAtMs) {
@@ -103,7 +109,7 @@ function findPaceChange(samples, noise, goalSpeedMps) {
   return change.differenceMps > thresholdMps ? samples[change.index] : null;
 }
 
-function createEstimate({ samples, noise, settledAtMs }, changeSample) {
+function createEstimate({ samples, noise, settledAtMs }, changeSample, goalSpeedMps) {
   const seconds = getDurationSeconds(samples);
   if (seconds < MIN_WINDOW_SECONDS) return null;
   const speedMps = getMeanSpeedMps(samples[0], samples.at(-1));
@@ -112,7 +118,9 @@ function createEstimate({ samples, noise, settledAtMs }, changeSample) {
     speedMps,
     standardErrorMps: getStandardErrorMps(noise, seconds),
     isReliable:
-      isNoiseMeasured(noise) && samples[0].t >= settledAtMs && !hasSourceConflict(samples),
+      isNoiseMeasured(noise) &&
+      samples[0].t >= settledAtMs &&
+      !hasSourceConflict(samples, goalSpeedMps),
     // Set when the window has just been cut: the time since which this pace has held.
     changedAtMs: changeSample === samples[0] ? changeSample.t : null,
     // Set when the pace has changed too recently for the new one to be measured.
@@ -122,9 +130,9 @@ function createEstimate({ samples, noise, settledAtMs }, changeSample) {
 
 /** `measurement` is `{ t, seconds, positionM, reportedSpeedMps }` for the step to the last fix. */
 export function updatePaceEstimator(previous, measurement, goalSpeedMps) {
-  const { calibration, increment } = blendSources(previous, measurement);
+  const { calibration, increment } = blendSources(previous, measurement, goalSpeedMps);
   const noise = updateSpeedNoise(previous.noise, increment);
-  if (isHalt(increment, noise, goalSpeedMps)) {
+  if (isHalt(increment, noise)) {
     return clearWindow({ ...previous, noise }, increment.t);
   }
 
@@ -135,5 +143,5 @@ export function updatePaceEstimator(previous, measurement, goalSpeedMps) {
   const samples = shouldCut ? fullWindow.slice(fullWindow.indexOf(changeSample)) : fullWindow;
 
   const estimator = { ...previous, samples, calibration, noise };
-  return { ...estimator, estimate: createEstimate(estimator, changeSample) };
+  return { ...estimator, estimate: createEstimate(estimator, changeSample, goalSpeedMps) };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createTimeFields, EMPTY_TIME_FIELDS, parseDistanceKm, validateGoal } from './index.js';
 
 const validate = (distanceKm, seconds) =>

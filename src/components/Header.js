@@ -22,6 +22,7 @@ export function Header({ title, isRoot, children }) {
         role="heading"
         variant={isRoot ? 'headline' : 'title'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.title}
       >
         {title}

@@ -43,6 +43,6 @@ export function Lanes({ scale = 1 }) {
 }
 
 const styles = StyleSheet.create({
-  lanes: { flex: 1, pointerEvents: 'none' },
+  lanes: { flex: 1, minWidth: 14, pointerEvents: 'none' },
   drawing: { position: 'absolute' },
 });

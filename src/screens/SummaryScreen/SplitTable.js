@@ -34,7 +34,7 @@ function describeRow(t, row, isDecisive) {
 function useColumnWidths(rows) {
   const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('detail'));
   const getWidth = (texts, characterWidth) => ({
-    width: fontScale * characterWidth * Math.max(2, ...texts.map((text) => text.length)),
+    minWidth: fontScale * characterWidth * Math.max(2, ...texts.map((text) => text.length)),
   });
   return {
     label: getWidth(

@@ -85,7 +85,7 @@ export function ShareCard({ run, size, ref }) {
 }
 
 const styles = StyleSheet.create({
-  offscreen: { position: 'absolute', top: 0 },
+  offscreen: { position: 'absolute', bottom: 0 },
   card: { overflow: 'hidden', backgroundColor: lightColors.heroBackground },
   heading: { flex: 1, flexDirection: 'row' },
   totals: { justifyContent: 'center' },

@@ -12,7 +12,7 @@ const lanAddress = Object.values(networkInterfaces())
 
 console.log(`
 Hushpace, with a simulated runner (open the DEV tab at the top of the screen)
-  Browser preview     http://localhost:${port}
+  Browser preview     http://localhost:${port}   (best in the browser's phone view)
   Development build   http://${lanAddress ?? 'localhost'}:${port}
 `);
 

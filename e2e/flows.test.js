@@ -82,6 +82,36 @@ describe('the preview in Chromium', () => {
     });
   });
 
+  testFlow('a marathon with stops and a tunnel speaks 42 splits and no pace cue', async () => {
+    await startRun('Marathon', '3:30:00');
+    for (const interruption of ['Stop', 'Signal loss', 'Stop', 'Stop']) {
+      await runFor('On pace', '+10 km');
+      await runFor(interruption, '+30 s', '+30 s');
+    }
+    await runFor('On pace', '+1 km', '+1 km', '+30 s');
+    await app.holdFinish();
+    await app.waitForText(/1[45] s behind goal/);
+    const spokenTexts = await app.getSpokenTexts();
+    const splitIndexes = spokenTexts.flatMap((text) => text.match(/(?<=^Kilometre )\d+/) ?? []);
+    assert.deepEqual(
+      splitIndexes.map(Number),
+      Array.from({ length: 42 }, (_, index) => index + 1),
+    );
+    assert.deepEqual(
+      spokenTexts.filter((text) => !text.startsWith('Kilometre')),
+      [
+        'Paused',
+        'Resumed',
+        'GPS signal lost',
+        'GPS is back',
+        'Paused',
+        'Resumed',
+        'Paused',
+        'Resumed',
+      ],
+    );
+  });
+
   testFlow('typing 14500 fills the time fields', async () => {
     await app.pressButton('Set a goal');
     await app.getByRole('radio', 'Half marathon').click();

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const FREE_RECAP_COUNT = 3;
+const FREE_RECAP_COUNT = 3;
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',

@@ -1,6 +1,6 @@
 export const onboarding = {
   pacing: {
-    title: "Silence means you're\u00A0on pace",
+    title: "Silence means you're\u00A0on\u00A0pace",
     body: "Hushpace speaks when you drift, when you're back, and at each kilometre. The rest of the run is yours.",
   },
   headphones: {
@@ -8,7 +8,7 @@ export const onboarding = {
     body: 'Pocket your phone and play what you like. Your music dips for a cue and comes straight back.',
   },
   location: {
-    title: 'Your pace comes from GPS',
+    title: 'Your pace comes from\u00A0GPS',
     body: 'Hushpace uses your location in the background to coach you with the screen locked, and only during a run. Allow it while using the app, then all the time.',
   },
   granted: {

@@ -12,11 +12,11 @@ const lanAddress = Object.values(networkInterfaces())
 
 console.log(`
 Hushpace, with a simulated runner (open the DEV tab at the top of the screen)
-  Browser preview     http://localhost:${port}   (best in the browser's phone view)
+  Browser preview     http://localhost:${port}
   Development build   http://${lanAddress ?? 'localhost'}:${port}
 `);
 
-// Expo's desktop debugger is a download, and does not start as root or without a display.
+// Without a terminal, nobody can open Expo's desktop debugger, so its download is skipped.
 const env = process.stdout.isTTY ? {} : { EXPO_UNSTABLE_HEADLESS: '1' };
 const server = spawnDevServer(['--port', port], { env, stdio: 'inherit' });
 server.on('exit', (exitCode) => process.exit(exitCode ?? 0));

@@ -74,13 +74,14 @@ export function OnboardingScreen() {
     );
   }
 
-  const renderSlide = ({ item: slideName, index }) => (
+  const renderSlide = ({ item: slideName, index, dimensions }) => (
     <Slide
       slideName={slideName}
       title={t(`${getTextKey(slideName, answer)}.title`)}
       body={t(`${getTextKey(slideName, answer)}.body`)}
       locationIcon={LOCATION_ICONS[answer ?? 'undetermined']}
       isActive={index === activeIndex}
+      width={dimensions.width}
     />
   );
 

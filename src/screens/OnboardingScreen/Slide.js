@@ -4,8 +4,8 @@ import { Text } from '../../components/index.js';
 import { useScreenSize } from '../../theme/index.js';
 import { Illustration } from './Illustration.js';
 
-export function Slide({ slideName, title, body, locationIcon, isActive }) {
-  const { width, height } = useWindowDimensions();
+export function Slide({ slideName, title, body, locationIcon, isActive, width }) {
+  const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const { isShort } = useScreenSize();
   return (

@@ -19,7 +19,7 @@ function DevRoot() {
 
 const styles = StyleSheet.create({
   // Keeps the preview as wide as the largest phone in a desktop window.
-  frame: { flex: 1, width: '100%', maxWidth: 440, alignSelf: 'center', overflow: 'hidden' },
+  frame: { flex: 1, width: '100%', maxWidth: 440, marginHorizontal: 'auto', overflow: 'hidden' },
 });
 
 registerRootComponent(DevRoot);

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { dataDeleted } from './actions.js';
 import { syncActiveRun } from './activeRunSlice.js';
-import { refreshEntitlement } from './entitlementSlice.js';
+import { refreshEntitlement, storeSubscription } from './entitlementSlice.js';
 import { loadGoal } from './goalSlice.js';
 import { loadHistory } from './historySlice.js';
 import { installIdCreated, selectInstallId } from './installSlice.js';
@@ -33,8 +33,8 @@ export const subscribeToChanges =
     const unsubscribeFromRecorder = recorder.subscribe(() => {
       if (AppState.currentState !== 'background') dispatch(syncActiveRun());
     });
-    const unsubscribeFromBilling = billing.onEntitlementChange(() =>
-      dispatch(refreshEntitlement()),
+    const unsubscribeFromBilling = billing.onEntitlementChange((subscription) =>
+      dispatch(storeSubscription(subscription)),
     );
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') return;

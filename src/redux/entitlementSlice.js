@@ -29,7 +29,8 @@ export const selectIsPro = (state) => state.entitlement.isPro;
 export const selectRemainingFreeRecapCount = (state) =>
   FREE_RECAP_COUNT - state.entitlement.freeRecapsUsed;
 
-const storeSubscription =
+/** `subscription` is a definite answer from the store: `{ productId, expiresAt }` or null. */
+export const storeSubscription =
   (subscription) =>
   (dispatch, getState, { clock }) => {
     const checkedAt = new Date(clock.now()).toISOString();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Lanes } from '../../../components/index.js';
@@ -36,7 +37,7 @@ function CardFigure({ label, value, unit, size, scale }) {
 }
 
 /** The shared image, laid out off screen at `size` points. `ref` is the view to capture. */
-export function ShareCard({ run, size, ref }) {
+export const ShareCard = memo(function ShareCard({ run, size, ref }) {
   const { t } = useTranslation();
   const { rows } = getSplitRows(run);
   const scale = size.width / CARD_WIDTH;
@@ -82,7 +83,7 @@ export function ShareCard({ run, size, ref }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   offscreen: { position: 'absolute', bottom: 0 },

@@ -57,7 +57,8 @@ describe('deleteAllData', () => {
   test('replaces the install id', async () => {
     const { id } = app.getState().install;
     await app.dispatch(deleteAllData());
-    expect(app.getState().install.id).toEqual(expect.not.stringMatching(`^${id}$`));
+    expect(app.getState().install.id).toEqual(expect.any(String));
+    expect(app.getState().install.id).not.toBe(id);
   });
 
   test('clears the cached share images', async () => {

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
+import { getPosition } from '../testing/syntheticRun.js';
 
-const METRES_PER_DEGREE_LATITUDE = 111194.93;
 // Skipping ahead costs one database transaction per batch.
 const BATCH_SECONDS = 60;
 
@@ -22,8 +22,12 @@ export function createRunSimulator({ location, startTimeMs, getGoalPace }) {
       mode === 'stopped' ? 0 : 1000 / (getGoalPace() + PACE_OFFSETS_SEC_PER_KM[mode]);
     nowMs += 1000;
     distanceM += speedMps;
-    const lat = 48 + distanceM / METRES_PER_DEGREE_LATITUDE;
-    return { t: nowMs, lat, lon: 11, accuracyM: mode === 'signalLost' ? 80 : 5, speedMps };
+    return {
+      t: nowMs,
+      ...getPosition({ northM: distanceM }),
+      accuracyM: mode === 'signalLost' ? 80 : 5,
+      speedMps,
+    };
   }
 
   async function emitSeconds(seconds) {
@@ -37,7 +41,6 @@ export function createRunSimulator({ location, startTimeMs, getGoalPace }) {
     clock: { now: () => nowMs },
     advance: (seconds) => runSerially(() => emitSeconds(seconds)),
     isAdvancing: () => runSerially.activeCount > 0,
-    getMode: () => mode,
     setMode(nextMode) {
       mode = nextMode;
     },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Rect } from 'react-native-svg';
-import { useScreenSize } from '../theme/index.js';
+import { getLaneStroke, useScreenSize } from '../theme/index.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { ScreenBody, ScreenFooter } from './Screen.js';
@@ -10,7 +10,6 @@ import { Text } from './Text.js';
 const TRACK_WIDTH = 264;
 const TRACK_HEIGHT = 168;
 const LANE_INSETS = [2, 16, 30, 44];
-const ACCENT_LANE_INDEX = 2;
 
 function TrackBadge({ icon }) {
   const { colors } = useTheme();
@@ -31,8 +30,7 @@ function TrackBadge({ icon }) {
             height={TRACK_HEIGHT - 2 * inset}
             rx={TRACK_HEIGHT / 2 - inset}
             fill={index === 0 ? colors.heroBackground : 'none'}
-            stroke={index === ACCENT_LANE_INDEX ? colors.accent : colors.heroLane}
-            strokeWidth={index === ACCENT_LANE_INDEX ? 3 : 1.25}
+            {...getLaneStroke(colors, index)}
           />
         ))}
       </Svg>

@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Circle } from 'react-native-svg';
+import { getLaneStroke, LANE_RADII } from '../theme/index.js';
 
-// Lane radii as fractions of the outermost.
-const LANE_RADII = [1, 0.85, 0.7, 0.55, 0.4];
-const ACCENT_LANE_INDEX = 2;
 const MAX_VISIBLE_FRACTION = 0.82;
 
 /**
@@ -33,8 +31,7 @@ export function Lanes({ scale = 1 }) {
             cy={drawingHeight / 2}
             r={fraction * outerRadius}
             fill="none"
-            stroke={index === ACCENT_LANE_INDEX ? colors.accent : colors.heroLane}
-            strokeWidth={(index === ACCENT_LANE_INDEX ? 3 : 1.25) * scale}
+            {...getLaneStroke(colors, index, scale)}
           />
         ))}
       </Svg>

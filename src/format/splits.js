@@ -5,6 +5,7 @@ import { formatRunDistance } from './figures.js';
 const MIN_ROW_DISTANCE_M = 50;
 const MIN_BAR_FRACTION = 0.25;
 
+const isPartialSplit = (split) => split.distanceM < 1000;
 const getSum = (values) => values.reduce((sum, value) => sum + value, 0);
 
 /** Rounds like the displayed difference, so a row that reads "+10 s" is never marked slow. */
@@ -38,8 +39,8 @@ export function getSplitRows({ splits, goalPaceSecPerKm }) {
   );
   const rows = rowSplits.map((split) => ({
     ...split,
-    isPartial: split.distanceM < 1000,
-    label: split.distanceM < 1000 ? formatRunDistance(split.distanceM) : String(split.index),
+    isPartial: isPartialSplit(split),
+    label: isPartialSplit(split) ? formatRunDistance(split.distanceM) : String(split.index),
     status: getPaceStatus(split.paceSecPerKm, goalPaceSecPerKm),
     differenceSeconds: split.seconds - (goalPaceSecPerKm * split.distanceM) / 1000,
     barFraction: getBarFraction(split.paceSecPerKm),

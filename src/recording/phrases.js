@@ -13,9 +13,9 @@ const PHRASE_KEYS = {
 };
 
 function formatSpokenDuration(totalSeconds) {
-  const minutes = i18n.t('speech.minutes', { count: Math.floor(totalSeconds / 60) });
+  const minutes = i18n.t('units.minutes', { count: Math.floor(totalSeconds / 60) });
   if (totalSeconds % 60 === 0) return minutes;
-  const seconds = i18n.t('speech.seconds', { count: totalSeconds % 60 });
+  const seconds = i18n.t('units.seconds', { count: totalSeconds % 60 });
   return i18n.t('speech.minutesAndSeconds', { minutes, seconds });
 }
 

@@ -42,6 +42,7 @@ export {
   canTrack,
   openSystemSettings,
   refreshLocationAccess,
+  selectAnsweredLocationStatus,
   selectAreNotificationsAllowed,
   selectLocationStatus,
   setUpLocationAccess,

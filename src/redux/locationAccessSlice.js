@@ -12,6 +12,9 @@ const { accessChecked } = locationAccessSlice.actions;
 export const canTrack = (status) => status === 'granted' || status === 'foregroundOnly';
 
 export const selectLocationStatus = (state) => state.locationAccess.status;
+/** For use after a prompt: a dismissed one leaves the status undetermined, which acts as a denial. */
+export const selectAnsweredLocationStatus = (state) =>
+  selectLocationStatus(state) === 'undetermined' ? 'denied' : selectLocationStatus(state);
 export const selectAreNotificationsAllowed = (state) => state.locationAccess.notificationsAllowed;
 
 export const refreshLocationAccess = () =>

@@ -8,8 +8,4 @@ export default {
   signalRestored: 'GPS is back',
   split: 'Kilometre {{index}}, {{duration}}',
   minutesAndSeconds: '{{minutes}} {{seconds}}',
-  minutes_one: '{{count}} minute',
-  minutes_other: '{{count}} minutes',
-  seconds_one: '{{count}} second',
-  seconds_other: '{{count}} seconds',
 };

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { createTimeFields, EMPTY_TIME_FIELDS, parseDistanceKm, validateGoal } from './index.js';
 
-const validate = (distanceKm, seconds) =>
+const validateInput = (distanceKm, seconds) =>
   validateGoal({ distanceKm, timeFields: createTimeFields(seconds) });
 
 test.each(['10.5', '10,5', ' 10.5 ', '010.50', '１０．５'])(
@@ -14,12 +14,12 @@ test.each(['10.5', '10,5', ' 10.5 ', '010.50', '１０．５'])(
 test.each(['ten', '10.5.1', '1e1', '0x10', '5 miles', '1 0', '.'])(
   'the distance "%s" is a format error',
   (text) => {
-    expect(validate(parseDistanceKm(text), 3000).distanceError).toBe('distanceFormat');
+    expect(validateInput(parseDistanceKm(text), 3000).distanceError).toBe('distanceFormat');
   },
 );
 
 test.each(['0', '0.09', '100.01', '-5'])('the distance "%s" is a range error', (text) => {
-  expect(validate(parseDistanceKm(text), 3000).distanceError).toBe('distanceRange');
+  expect(validateInput(parseDistanceKm(text), 3000).distanceError).toBe('distanceRange');
 });
 
 test('blank input has neither a goal nor an error', () => {
@@ -28,7 +28,7 @@ test('blank input has neither a goal nor an error', () => {
 });
 
 test('a zero time has its own error', () => {
-  expect(validate(5, 0).timeError).toBe('timeZero');
+  expect(validateInput(5, 0).timeError).toBe('timeZero');
 });
 
 test('a time with other characters is a format error', () => {
@@ -43,7 +43,7 @@ test.each([
   [149, 'paceTooFast'],
   [1201, 'paceTooSlow'],
 ])('1 km in %i s is %s', (seconds, paceError) => {
-  expect(validate(1, seconds)).toMatchObject({ goal: null, paceError });
+  expect(validateInput(1, seconds)).toMatchObject({ goal: null, paceError });
 });
 
 test('paces of exactly 150 and 1200 s/km are valid at any distance', () => {
@@ -52,7 +52,9 @@ test('paces of exactly 150 and 1200 s/km are valid at any distance', () => {
       fc.integer({ min: 1, max: 1000 }),
       fc.constantFrom(15, 120),
       (hectometres, secondsPerHectometre) => {
-        expect(validate(hectometres / 10, hectometres * secondsPerHectometre).goal).not.toBeNull();
+        expect(
+          validateInput(hectometres / 10, hectometres * secondsPerHectometre).goal,
+        ).not.toBeNull();
       },
     ),
     { seed: 1, numRuns: 500 },

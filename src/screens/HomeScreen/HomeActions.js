@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, IconLabel, useFinishRun } from '../../components/index.js';
 import {
   canTrack,
-  selectLocationStatus,
+  selectAnsweredLocationStatus,
   selectSettings,
   startTracking,
 } from '../../redux/index.js';
@@ -32,7 +32,7 @@ export function HomeActions({ interruptedRun }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const locationStatus = useSelector(selectLocationStatus);
+  const locationStatus = useSelector(selectAnsweredLocationStatus);
   const { requestFinish, discardDialog } = useFinishRun();
   const [startState, setStartState] = useState('idle');
 

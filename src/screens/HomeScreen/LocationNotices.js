@@ -24,7 +24,7 @@ export function LocationCard({ status }) {
 export function LocationDialog({ status, onDismiss }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const textKey = `locationAccess.${status === 'undetermined' ? 'denied' : status}`;
+  const textKey = `locationAccess.${status}`;
   const openSettings = () => {
     onDismiss();
     dispatch(openSystemSettings());

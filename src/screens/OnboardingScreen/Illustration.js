@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { Icon, IconLabel } from '../../components/index.js';
-import { lightTheme } from '../../theme/index.js';
+import { ACCENT_LANE_INDEX, getLaneStroke, LANE_RADII, lightTheme } from '../../theme/index.js';
 
 // The three slides show one running track: its first bend, its straight and its second bend.
 const { colors } = lightTheme;
-const LANE_RADII = [1, 0.855, 0.71, 0.565, 0.42];
-const ACCENT_LANE_INDEX = 2;
+const LANE_STROKE_SCALE = 1.2;
 const BEND_OFFSET_FRACTION = 0.14;
 // Bar heights of music that dips for a cue.
 const WAVEFORM = [
@@ -119,8 +118,7 @@ export function Illustration({ slideName, locationIcon, width, height, topInset 
             key={fraction}
             d={getLanePath(slideName, frame, outerRadius * fraction)}
             fill="none"
-            stroke={index === ACCENT_LANE_INDEX ? colors.accent : colors.heroLane}
-            strokeWidth={index === ACCENT_LANE_INDEX ? 3.5 : 1.5}
+            {...getLaneStroke(colors, index, LANE_STROKE_SCALE)}
           />
         ))}
         <Circle {...runnerPosition} r={outerRadius * 0.13} fill={colors.accent} opacity={0.28} />

@@ -11,7 +11,7 @@ import {
 } from '../../components/index.js';
 import {
   openSystemSettings,
-  selectLocationStatus,
+  selectAnsweredLocationStatus,
   settingsChanged,
   setUpLocationAccess,
 } from '../../redux/index.js';
@@ -30,11 +30,9 @@ export function OnboardingScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const sliderRef = useRef(null);
-  const locationStatus = useSelector(selectLocationStatus);
+  const answeredStatus = useSelector(selectAnsweredLocationStatus);
   const [activeIndex, setActiveIndex] = useState(0);
   const [requestState, setRequestState] = useState('idle');
-  // A dismissed prompt leaves the status undetermined, which has the same effect as a denial.
-  const answeredStatus = locationStatus === 'undetermined' ? 'denied' : locationStatus;
   const answer = requestState === 'done' ? answeredStatus : null;
 
   async function requestAccess() {

@@ -7,7 +7,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { HeroStatusBar, PaceFigure, useBottomPadding } from '../../components/index.js';
 import { describePace, formatPace, isPaceKnown } from '../../format/index.js';
 import { keepScreenAwake, selectActiveRun } from '../../redux/index.js';
-import { RUN_BACKGROUNDS, SCREEN_MARGIN, useScreenSize } from '../../theme/index.js';
+import {
+  getMaxFontScale,
+  RUN_BACKGROUNDS,
+  SCREEN_MARGIN,
+  useScreenSize,
+} from '../../theme/index.js';
 import { PaceGauge } from './PaceGauge.js';
 import { RunControls } from './RunControls.js';
 import { StatusHeading } from './StatusHeading.js';
@@ -27,7 +32,8 @@ function useRunLayout() {
   const { widthScale } = useScreenSize();
   const paddingTop = useSafeAreaInsets().top + 4;
   const paddingBottom = useBottomPadding();
-  const fixedHeight = CONTROLS_HEIGHT + LABELS_HEIGHT * Math.min(fontScale, 1.3);
+  const fixedHeight =
+    CONTROLS_HEIGHT + LABELS_HEIGHT * Math.min(fontScale, getMaxFontScale('label'));
   const heightScale = (height - paddingTop - paddingBottom - fixedHeight) / FIGURES_HEIGHT;
   return { scale: Math.min(widthScale, heightScale), paddingStyle: { paddingTop, paddingBottom } };
 }
